@@ -1,0 +1,23 @@
+export { ContentProvider, useContent } from './contentContext';
+export {
+  findQualification,
+  findSubtype,
+  getAnimalType,
+  getDefaultSubtype,
+  getSuggestionMap,
+  isOpenToBeginners,
+  listMatchingTypes,
+  listSuggestedIds,
+} from './contentQueries';
+export { CATEGORIES, TYPE_IDS, typeIdSchema } from './contentSchemas';
+export type {
+  AnimalType,
+  Category,
+  Content,
+  Option,
+  Qualification,
+  Question,
+  Subtype,
+  TypeId,
+} from './contentSchemas';
+export { parseContent } from './parseContent';
