@@ -15,7 +15,7 @@ module.exports = {
     {
       displayName: 'logic',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
-      transformIgnorePatterns: ['/node_modules/(?!d3-random|expo/virtual)'],
+      transformIgnorePatterns: ['/node_modules/(?!d3-random|p-limit|yocto-queue|expo/virtual)'],
       setupFiles: ['<rootDir>/test/support/propertySetup.ts'],
     },
     createPlatformProject('ios'),

@@ -21,3 +21,4 @@ export type {
   TypeId,
 } from './contentSchemas';
 export { parseContent } from './parseContent';
+export { readBundledContent } from './readBundledContent';
