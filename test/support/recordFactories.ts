@@ -1,4 +1,4 @@
-import { randomInt, randomLcg } from 'd3-random';
+import { createHash } from 'node:crypto';
 
 import { parseContent, readBundledContent } from '../../features/content';
 import {
@@ -27,10 +27,10 @@ function buildUuid(prefix: string, index: number) {
 }
 
 function buildAnswers(mode: QuizMode, seed: number): Answer[] {
-  const createGenerator = randomInt.source(randomLcg(seed));
   return selectQuestions(shippedContent.questions, mode).map((question) => {
-    const optionCount = createGenerator(1, getSelectionLimit(question) + 1)();
-    const startIndex = createGenerator(0, question.options.length - optionCount + 1)();
+    const seededBytes = createHash('sha256').update(`${seed}/${question.id}`).digest();
+    const optionCount = 1 + (seededBytes.readUInt8(0) % getSelectionLimit(question));
+    const startIndex = seededBytes.readUInt8(1) % (question.options.length - optionCount + 1);
     const options = question.options.slice(startIndex, startIndex + optionCount);
     return { questionId: question.id, optionIds: options.map(({ id }) => id) };
   });
