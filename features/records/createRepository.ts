@@ -15,7 +15,10 @@ export function createRepository(
   const records = createRecordAccess(client);
   const enqueue = pLimit(1);
 
-  function enqueueVersioned<Value>(access: 'read' | 'write', operation: () => Promise<Value>) {
+  function enqueueVersioned<Value>(
+    access: 'read' | 'write' | 'delete',
+    operation: () => Promise<Value>,
+  ) {
     return enqueue(async () => {
       const storedVersion = await client.readValue(SCHEMA_VERSION_KEY);
       if (storedVersion !== null) {
@@ -34,7 +37,7 @@ export function createRepository(
     saveSession: (session) => enqueueVersioned('write', () => records.saveSession(session)),
     saveResult: (result, session) =>
       enqueueVersioned('write', () => records.saveResult(result, session)),
-    deleteResult: (resultId) => enqueueVersioned('write', () => records.deleteResult(resultId)),
+    deleteResult: (resultId) => enqueueVersioned('delete', () => records.deleteResult(resultId)),
     clearAll: () => enqueue(() => records.clearAll()),
   };
 }

@@ -19,10 +19,10 @@ import {
 /** Maps records to keys. Writes are ordered so that a kill between any two loses nothing. */
 export function createRecordAccess(client: StorageClient): Repository {
   /**
-   * Completed sessions that could not be removed from the `sessions` key. Tracked in memory,
-   * because after a failed write iOS serves the new value from its cache while the file is stale.
+   * Result keys whose `removeSession` has not yet succeeded. Tracked in memory, because after a
+   * failed write iOS serves the new value from its cache while the file is stale.
    */
-  const staleSessionIds = new Set<string>();
+  const pendingCleanupKeys = new Set<string>();
 
   async function readSessions(): Promise<StoredSessions> {
     const json = await client.readValue(SESSIONS_KEY);
@@ -35,9 +35,9 @@ export function createRecordAccess(client: StorageClient): Repository {
   async function removeSession(resultKey: string) {
     const stored = await readSessions();
     const isTarget = (id: string | undefined) => id !== undefined && hasSessionId(resultKey, id);
-    if (![stored.inProgress?.id, stored.abandoned?.id, ...staleSessionIds].some(isTarget)) {
-      return;
-    }
+    const isStored = isTarget(stored.inProgress?.id) || isTarget(stored.abandoned?.id);
+    if (!isStored && !pendingCleanupKeys.has(resultKey)) return;
+    pendingCleanupKeys.add(resultKey);
     const inProgress = isTarget(stored.inProgress?.id) ? null : stored.inProgress;
     const abandoned = isTarget(stored.abandoned?.id) ? null : stored.abandoned;
     if (inProgress || abandoned) {
@@ -45,6 +45,13 @@ export function createRecordAccess(client: StorageClient): Repository {
     } else {
       await client.removeKeys([SESSIONS_KEY]);
     }
+    pendingCleanupKeys.delete(resultKey);
+  }
+
+  /** A session with a result is completed, whatever the `sessions` key still says. */
+  async function isCompleted(sessionId: string) {
+    const resultKeys = await client.listKeys(RESULT_KEY_PREFIX);
+    return resultKeys.some((key) => hasSessionId(key, sessionId));
   }
 
   async function findResultKey(resultId: string) {
@@ -69,17 +76,16 @@ export function createRecordAccess(client: StorageClient): Repository {
     async getInProgress() {
       const { inProgress } = await readSessions();
       if (!inProgress) return null;
-      // A session with a result is completed, whatever the `sessions` key still says.
-      const resultKeys = await client.listKeys(RESULT_KEY_PREFIX);
-      return resultKeys.some((key) => hasSessionId(key, inProgress.id)) ? null : inProgress;
+      return (await isCompleted(inProgress.id)) ? null : inProgress;
     },
 
     async saveSession(session) {
       const { inProgress, abandoned } = await readSessions();
-      const isReplacing = inProgress !== null && inProgress.id !== session.id;
+      const isAbandoning =
+        inProgress !== null && inProgress.id !== session.id && !(await isCompleted(inProgress.id));
       const sessions: StoredSessions = {
         inProgress: session,
-        abandoned: isReplacing ? { ...inProgress, status: 'abandoned' } : abandoned,
+        abandoned: isAbandoning ? { ...inProgress, status: 'abandoned' } : abandoned,
       };
       await client.writeJson(SESSIONS_KEY, sessions);
     },
@@ -91,7 +97,6 @@ export function createRecordAccess(client: StorageClient): Repository {
         await removeSession(resultKey);
       } catch {
         // The result is stored, so the save has succeeded. deleteResult repeats this cleanup.
-        staleSessionIds.add(session.id);
       }
     },
 

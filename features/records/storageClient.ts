@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { StorageError } from './StorageError';
+import { SCHEMA_VERSION_KEY } from './storageKeys';
 
 /** The subset of async-storage that the app calls. */
 export interface KeyValueStorage {
@@ -15,6 +16,29 @@ export type StorageClient = ReturnType<typeof createStorageClient>;
 
 /** Wraps `storage` so that a refused write is retried once and failures become `StorageError`s. */
 export function createStorageClient(storage: KeyValueStorage) {
+  let needsManifestFlush = false;
+
+  /**
+   * iOS lists its keys in a manifest file. After a failed write of that file, `setItem` of a value
+   * over 1,024 characters succeeds without writing it again, so the value is lost at restart.
+   * `setItem` of a short value always writes the manifest.
+   */
+  async function flushManifest() {
+    const schemaVersion = await storage.getItem(SCHEMA_VERSION_KEY);
+    if (schemaVersion !== null) await storage.setItem(SCHEMA_VERSION_KEY, schemaVersion);
+    needsManifestFlush = false;
+  }
+
+  async function writeValue(key: string, value: string) {
+    try {
+      await storage.setItem(key, value);
+    } catch (error) {
+      needsManifestFlush = true;
+      throw error;
+    }
+    if (needsManifestFlush) await flushManifest();
+  }
+
   return {
     readValue: (key: string) => runRead(`getItem("${key}")`, () => storage.getItem(key)),
 
@@ -27,14 +51,10 @@ export function createStorageClient(storage: KeyValueStorage) {
     },
 
     writeJson: (key: string, value: unknown) =>
-      runWrite(`setItem("${key}")`, () => storage.setItem(key, JSON.stringify(value))),
+      runWrite(`setItem("${key}")`, () => writeValue(key, JSON.stringify(value))),
 
-    async removeKeys(keys: string[]) {
-      // async-storage on Android rejects an empty key list.
-      if (keys.length > 0) {
-        await runWrite(`multiRemove of ${keys.length} keys`, () => storage.multiRemove(keys));
-      }
-    },
+    removeKeys: (keys: string[]) =>
+      runWrite(`multiRemove of ${keys.length} keys`, () => storage.multiRemove(keys)),
   };
 }
 
