@@ -37,7 +37,7 @@ interface QuizData {
   question: Question | null;
   selectedOptionIds: string[];
   isTagLimitExceeded: boolean;
-  /** The write that is in flight or has failed. Input is ignored until it succeeds. */
+  /** The write that is in flight, has failed or has completed the quiz. Input is ignored while set. */
   pendingWrite: PendingWrite | null;
   storageError: StorageError | null;
   /** Set once a result is stored, until `clearQuiz` or `startQuiz`. */
@@ -127,7 +127,8 @@ export function createQuizStore(
       },
 
       async answerBinary(optionId) {
-        if (get().pendingWrite) return;
+        const { question, pendingWrite } = get();
+        if (!question || pendingWrite || !isValidSelection(question, [optionId])) return;
         playHapticTick();
         set({ selectedOptionIds: [optionId] });
         await get().submitSelection();
@@ -135,7 +136,7 @@ export function createQuizStore(
 
       toggleTag(optionId) {
         const { question, selectedOptionIds, pendingWrite } = get();
-        if (!question || pendingWrite) return;
+        if (!question || pendingWrite || !isValidSelection(question, [optionId])) return;
         const toggledIds = selectedOptionIds.includes(optionId)
           ? selectedOptionIds.filter((id) => id !== optionId)
           : [...selectedOptionIds, optionId];
