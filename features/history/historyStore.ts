@@ -82,12 +82,16 @@ export function createHistoryStore({
         return get().refreshResults();
       },
 
-      deleteResult: (resultId) =>
-        runOperation(async () => {
+      async deleteResult(resultId) {
+        await runOperation(async () => {
           await repository.deleteResult(resultId);
           set({ results: get().results?.filter(({ id }) => id !== resultId) ?? null });
           onResultDeleted();
-        }),
+        });
+        const { results, hasNextPage } = get();
+        // An empty list cannot be scrolled to request the next page.
+        if (results?.length === 0 && hasNextPage) await get().loadNextPage();
+      },
 
       clearAll: () =>
         runOperation(async () => {
