@@ -1,0 +1,26 @@
+export const CATALOGUE_TEXT = {
+  search: '資格をさがす',
+  clearSearch: '入力を消す',
+  categoryGroup: '分野',
+  allCategories: 'すべて',
+  categories: {
+    business: 'ビジネス',
+    finance: 'お金・会計',
+    care: '福祉・ケア',
+    health: '健康・こころ',
+    food: '食・料理',
+    creative: 'クリエイティブ',
+    hobby: '趣味',
+    language: 'ことば・語学',
+    IT: 'デジタル',
+    other: '暮らし・その他',
+  },
+  sortGroup: '並び順',
+  sortOrders: { easiestFirst: 'やさしい順', hardestFirst: 'むずかしい順' },
+  formatCount: (count: number) => `${count}件`,
+  empty: {
+    title: '見つかりませんでした',
+    message: 'ことばを短くするか、\nほかの分野でさがしてみてください。',
+  },
+  clearFilters: '条件をクリア',
+} as const;

@@ -1,0 +1,35 @@
+export const QUALIFICATION_TEXT = {
+  entryBadges: { open: 'だれでも受験できる', course: '講座が必須', restricted: '受験条件あり' },
+  formatMinimumAge: (age: number) => `${age}歳以上`,
+  paused: '休止の案内あり',
+  national: '国家資格',
+  formatDifficulty: (difficulty: number, maximum: number) => `難易度 ${difficulty}/${maximum}`,
+  formatSpokenDifficulty: (difficulty: number, maximum: number) =>
+    `難易度は${maximum}段階中${difficulty}`,
+  formatStars: (difficulty: number, maximum: number) => '★'.repeat(difficulty).padEnd(maximum, '☆'),
+  cost: '費用の目安',
+  period: '学習期間',
+  noticeTitle: '知っておきたいこと',
+  suitsTitle: 'こんな人に向いています',
+  overviewTitle: 'どんな資格？',
+  entryTitle: '受けるには',
+  firstStepTitle: 'はじめの一歩',
+  steppingStoneTitle: 'まずはこの資格から',
+  matchingTypesTitle: '相性のよいタイプ',
+  profileTitle: '基本情報',
+  formalName: '正式名称',
+  reading: '読み',
+  aliases: 'ほかの呼び方',
+  organiser: '主催',
+  kind: '種類',
+  nonNational: '民間・公的団体の資格や検定',
+  formatCostNote: (feeYear: number | null) =>
+    `費用は目安です（${feeYear === null ? '料金の時点は未確認' : `${feeYear}年時点`}）。申し込む前に、最新の情報を主催団体でご確認ください。`,
+  methodNote:
+    '費用の下限は必ずかかる受験料や講座代、上限は一般的な教材や講座を加えた額です。難易度と学習期間は、週10時間ほど学ぶ場合の見積もりです。',
+  notFound: {
+    title: 'この資格は\n見つかりませんでした',
+    message: 'いまは図鑑に載っていないようです。',
+  },
+  openCatalogue: '資格図鑑を見る',
+} as const;
