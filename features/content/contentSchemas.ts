@@ -28,6 +28,8 @@ export const CATEGORIES = [
   'other',
 ] as const;
 
+export const MAX_DIFFICULTY = 5;
+
 function createIntegerSchema(minimum: number, maximum = Number.MAX_SAFE_INTEGER) {
   return v.pipe(v.number(), v.integer(), v.minValue(minimum), v.maxValue(maximum));
 }
@@ -91,7 +93,7 @@ const qualificationSchema = v.pipe(
     minimumAge: v.nullable(createIntegerSchema(1)),
     isPaused: v.boolean(),
     steppingStoneId: v.nullable(textSchema),
-    difficulty: createIntegerSchema(1, 5),
+    difficulty: createIntegerSchema(1, MAX_DIFFICULTY),
     costMinYen: createIntegerSchema(0),
     costMaxYen: createIntegerSchema(0),
     feeYear: v.nullable(createIntegerSchema(2000)),

@@ -9,7 +9,7 @@ export {
   listMatchingTypes,
   listSuggestedIds,
 } from './contentQueries';
-export { CATEGORIES, TYPE_IDS, typeIdSchema } from './contentSchemas';
+export { CATEGORIES, MAX_DIFFICULTY, TYPE_IDS, typeIdSchema } from './contentSchemas';
 export type {
   AnimalType,
   Category,

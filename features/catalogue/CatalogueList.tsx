@@ -1,0 +1,92 @@
+import { useMemo, useRef, useState } from 'react';
+import { FlatList, type ListRenderItemInfo, StyleSheet, type TextInput, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { ListSeparator } from '../../components/ListSeparator';
+import { LiveRegion } from '../../components/LiveRegion';
+import { useScrollContentStyle } from '../../components/useScrollContentStyle';
+import { WrapRow } from '../../components/WrapRow';
+import { CATALOGUE_TEXT } from '../../lib/text/catalogue';
+import { SPACING } from '../../lib/theme';
+import { MessageView } from '../animals';
+import type { Category, Qualification } from '../content';
+import { CategoryChips } from './CategoryChips';
+import { QualificationCard } from './QualificationCard';
+import { createCatalogueSearch } from './search';
+import { SearchField } from './SearchField';
+import { type SortOrder, SortToggle } from './SortToggle';
+
+interface Props {
+  qualifications: readonly Qualification[];
+}
+
+function renderCard({ item }: ListRenderItemInfo<Qualification>) {
+  return <QualificationCard qualification={item} />;
+}
+
+export function CatalogueList({ qualifications }: Props) {
+  const [query, setQuery] = useState('');
+  const [category, setCategory] = useState<Category | null>(null);
+  const [sortOrder, setSortOrder] = useState<SortOrder>('easiestFirst');
+  const inputRef = useRef<TextInput>(null);
+  const contentStyle = useScrollContentStyle();
+
+  const searchCatalogue = useMemo(() => createCatalogueSearch(qualifications), [qualifications]);
+  const matches = searchCatalogue({ query, category, sortOrder });
+  const countText = CATALOGUE_TEXT.formatCount(matches.length);
+
+  function clearQuery() {
+    inputRef.current?.clear();
+    setQuery('');
+  }
+
+  function clearFilters() {
+    clearQuery();
+    setCategory(null);
+  }
+
+  return (
+    <FlatList
+      data={matches}
+      renderItem={renderCard}
+      initialNumToRender={6}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      automaticallyAdjustKeyboardInsets
+      contentContainerStyle={contentStyle}
+      ItemSeparatorComponent={ListSeparator}
+      ListHeaderComponent={
+        <View style={styles.filters}>
+          <SearchField
+            inputRef={inputRef}
+            hasText={query !== ''}
+            onChangeText={setQuery}
+            onClear={clearQuery}
+          />
+          <CategoryChips selectedCategory={category} onSelect={setCategory} />
+          <WrapRow style={styles.summary}>
+            <LiveRegion announcement={countText}>
+              <AppText size="sm" color="muted">
+                {countText}
+              </AppText>
+            </LiveRegion>
+            <SortToggle selectedOrder={sortOrder} onSelect={setSortOrder} />
+          </WrapRow>
+        </View>
+      }
+      ListEmptyComponent={
+        <MessageView typeId="panda" {...CATALOGUE_TEXT.empty}>
+          <Button label={CATALOGUE_TEXT.clearFilters} onPress={clearFilters} />
+        </MessageView>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: { gap: SPACING.md, paddingBottom: SPACING.md },
+  summary: { justifyContent: 'space-between' },
+});

@@ -1,0 +1,4 @@
+export { ClearAllButton } from './ClearAllButton';
+export { HistoryStoreProvider, useHistory } from './historyContext';
+export { HistoryList } from './HistoryList';
+export { createHistoryStore } from './historyStore';

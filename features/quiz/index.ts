@@ -1,0 +1,10 @@
+export { HomeHero } from './HomeHero';
+export { ModeCard } from './ModeCard';
+export { playHapticTick } from './playHapticTick';
+export { QuestionView } from './QuestionView';
+export { QuizStoreProvider, useQuiz } from './quizContext';
+export { QuizHeader } from './QuizHeader';
+export { createQuizStore } from './quizStore';
+export type { QuizServices } from './quizStore';
+export { ResumeBanner } from './ResumeBanner';
+export { useQuizStart } from './useQuizStart';

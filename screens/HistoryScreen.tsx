@@ -1,0 +1,64 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
+import { Button } from '../components/Button';
+import { LoadingView } from '../components/LoadingView';
+import { Screen } from '../components/Screen';
+import { ScrollColumn } from '../components/ScrollColumn';
+import { TabHeader } from '../components/TabHeader';
+import { MessageView } from '../features/animals';
+import { ClearAllButton, HistoryList, useHistory } from '../features/history';
+import { StorageErrorView } from '../features/recovery';
+import { useStackNavigation } from '../lib/routes';
+import { COMMON_TEXT } from '../lib/text/common';
+import { HISTORY_TEXT } from '../lib/text/history';
+import { RECOVERY_TEXT } from '../lib/text/recovery';
+
+export function HistoryScreen() {
+  const { results, failure, refreshResults } = useHistory();
+  const canClearAll = !failure && results !== null && results.length > 0;
+
+  useFocusEffect(
+    useCallback(() => {
+      void refreshResults();
+    }, [refreshResults]),
+  );
+
+  return (
+    <Screen>
+      <TabHeader title={COMMON_TEXT.tabs.History} action={canClearAll && <ClearAllButton />} />
+      <HistoryBody />
+    </Screen>
+  );
+}
+
+function HistoryBody() {
+  const navigation = useStackNavigation();
+  const { results, failure, loadReadableResults } = useHistory();
+
+  if (failure) {
+    return (
+      <StorageErrorView error={failure.error} onRetry={failure.retryOperation}>
+        {failure.error.kind === 'damaged' && (
+          <Button
+            label={RECOVERY_TEXT.showReadableResults}
+            variant="secondary"
+            onPress={loadReadableResults}
+          />
+        )}
+      </StorageErrorView>
+    );
+  }
+  if (results === null) return <LoadingView />;
+  if (results.length > 0) return <HistoryList results={results} />;
+  return (
+    <ScrollColumn>
+      <MessageView typeId="otter" {...HISTORY_TEXT.empty}>
+        <Button
+          label={HISTORY_TEXT.startDiagnosis}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}
+        />
+      </MessageView>
+    </ScrollColumn>
+  );
+}
