@@ -1,6 +1,6 @@
 import type { QuizSession, Result } from './recordSchemas';
 
-export interface ListResultsOptions {
+interface ListResultsOptions {
   /** Maximum number of results. Defaults to all. */
   limit?: number;
   /** Pagination cursor: only results older than this one are listed. */
