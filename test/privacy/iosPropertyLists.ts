@@ -1,0 +1,21 @@
+import plist from '@expo/plist';
+import { readFileSync } from 'node:fs';
+
+interface AccessedApiType {
+  NSPrivacyAccessedAPIType: string;
+  NSPrivacyAccessedAPITypeReasons: string[];
+}
+
+export function readPropertyList(filePath: string): Record<string, unknown> {
+  return plist.parse(readFileSync(filePath, 'utf8'));
+}
+
+/** Returns the required-reason API declarations of a privacy manifest as "<API type> <reason>". */
+export function readApiReasons(privacyManifestPath: string): string[] {
+  const { NSPrivacyAccessedAPITypes = [] } = readPropertyList(privacyManifestPath);
+  return (NSPrivacyAccessedAPITypes as AccessedApiType[]).flatMap((api) =>
+    api.NSPrivacyAccessedAPITypeReasons.map(
+      (reason) => `${api.NSPrivacyAccessedAPIType} ${reason}`,
+    ),
+  );
+}
