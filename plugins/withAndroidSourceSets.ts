@@ -1,3 +1,6 @@
+import { cp } from 'node:fs/promises';
+import path from 'node:path';
+
 import {
   AndroidConfig,
   withAndroidManifest,
@@ -5,8 +8,6 @@ import {
   withPlugins,
   type ConfigPlugin,
 } from 'expo/config-plugins';
-import { cp } from 'node:fs/promises';
-import path from 'node:path';
 
 const withSourceSetFiles: ConfigPlugin = (config) =>
   withDangerousMod(config, [

@@ -1,6 +1,7 @@
 /** Subsets Zen Maru Gothic to the characters the app displays and writes it to assets/fonts. */
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
 import subsetFont from 'subset-font';
 
 import { collectUsedCharacters } from './fontCharacters';

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import { dependencies } from '../../package.json';
 import { resolveProjectPath } from './projectFiles';
+import { dependencies } from '../../package.json';
 
 export interface InstalledPackage {
   name: string;

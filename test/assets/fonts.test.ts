@@ -1,6 +1,7 @@
-import { expect, test } from '@jest/globals';
 import { execFileSync } from 'node:child_process';
 import { statSync } from 'node:fs';
+
+import { expect, test } from '@jest/globals';
 
 import { collectUsedCharacters } from '../../scripts/assets/fontCharacters';
 import { listFiles, resolveProjectPath } from '../../scripts/assets/projectFiles';

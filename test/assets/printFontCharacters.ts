@@ -1,6 +1,7 @@
 /** Prints every character that has a glyph in the font file given as the first argument. */
-import { create, type Font } from 'fontkit';
 import { readFileSync } from 'node:fs';
+
+import { create, type Font } from 'fontkit';
 
 const fontPath = process.argv[2];
 if (!fontPath) {

@@ -1,5 +1,6 @@
-import { XML } from 'expo/config-plugins';
 import path from 'node:path';
+
+import { XML } from 'expo/config-plugins';
 
 import { listLinkedPackages } from '../../scripts/assets/linkedPackages';
 import { listFiles } from '../../scripts/assets/projectFiles';

@@ -1,5 +1,6 @@
-import plist from '@expo/plist';
 import { readFileSync } from 'node:fs';
+
+import plist from '@expo/plist';
 
 interface AccessedApiType {
   NSPrivacyAccessedAPIType: string;

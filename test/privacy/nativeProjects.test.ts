@@ -1,14 +1,15 @@
-import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
-import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { listLinkedPackages } from '../../scripts/assets/linkedPackages';
-import { listFiles } from '../../scripts/assets/projectFiles';
+import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
+import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
+
 import { listLibraryManifests, mergePermissions } from './androidPermissions';
 import { readApiReasons, readPropertyList } from './iosPropertyLists';
 import { runPrebuild } from './prebuild';
+import { listLinkedPackages } from '../../scripts/assets/linkedPackages';
+import { listFiles } from '../../scripts/assets/projectFiles';
 
 const APP_NAME = 'しかくどうぶつ';
 
