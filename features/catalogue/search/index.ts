@@ -1,5 +1,5 @@
-import type { Category, Qualification } from '../../content';
 import { buildSearchIndex, type SearchIndex, searchIndex } from './searchIndex';
+import type { Category, Qualification } from '../../content';
 
 export interface CatalogueFilter {
   query: string;

@@ -1,4 +1,5 @@
-import { toHiragana } from 'wanakana';
+const KATAKANA = /[ァ-ヶ]/g;
+const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 
 /** Whitespace, zero-width characters, dashes, long-vowel marks and the punctuation of names. */
 const SEPARATORS = /[\s\u200b-\u200d\u2010-\u2015\u2212\-ー〜~・·()「」]/g;
@@ -37,7 +38,7 @@ const EQUIVALENT_KANA: Record<string, string> = {
 
 /** Folds width, case, katakana and kanji numerals, and removes separators. */
 export function normalizeText(text: string): string {
-  const hiragana = toHiragana(foldWidthAndCase(text).replace(SEPARATORS, ''), { passRomaji: true });
+  const hiragana = foldKatakana(foldWidthAndCase(text).replace(SEPARATORS, ''));
   return applyReplacements(hiragana, DIGITS_BY_NUMERAL);
 }
 
@@ -57,6 +58,12 @@ export function extractLatinWords(text: string): string[] {
 /** Also joins the letters of abbreviations such as "J.S.A." and "L&R". */
 function foldWidthAndCase(text: string): string {
   return text.normalize('NFKC').toLowerCase().replace(/[.&]/g, '');
+}
+
+function foldKatakana(text: string): string {
+  return text.replace(KATAKANA, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
+  );
 }
 
 function applyReplacements(text: string, replacements: Record<string, string>): string {

@@ -1,6 +1,6 @@
-import type { Qualification } from '../../content';
 import { extractLatinWords, normalizeText, toPhoneticKey } from './normalizeText';
 import { listKanaCandidates } from './romaji';
+import type { Qualification } from '../../content';
 
 interface IndexEntry {
   qualification: Qualification;
@@ -12,11 +12,16 @@ interface IndexEntry {
 
 export type SearchIndex = readonly IndexEntry[];
 
-/** Exceeds any name in romaji. wanakana recurses per character, so its input must be bounded. */
-const MAX_TERM_LENGTH = 128;
+/** Exceeds any name in romaji, and bounds wanakana, whose cost is quadratic in input length. */
+const MAX_QUERY_LENGTH = 128;
 /** A shorter phonetic key occurs in unrelated names: とうけい becomes とけ. */
 const MIN_PHONETIC_KEY_LENGTH = 3;
-const ABBREVIATION = /^[a-z]{1,3}$/;
+const TERM_DELIMITER = /[\s,、。]+/;
+const SHORT_LATIN_TERM = /^[a-z]{1,3}$/;
+/** Never read as romaji: SE does not mean せ. */
+const UPPERCASE_ABBREVIATION = /^[A-Z]{2,3}$/;
+/** What an IME shows after converted text until a vowel follows, as in 簿記s or ITぱsh. */
+const IME_PENDING_CONSONANTS = /([^a-z])(?:[b-df-hj-np-tv-z][hy]?|ts)$/i;
 const GENERIC_SUFFIX = /の?(検定|試験|資格|けんてい|しけん|しかく)$/;
 /** A grade such as 準2級, or a run of one script. */
 const SEGMENT = /準?\d+[級種]?|[a-z]+|[ぁ-ゖ]+|[^準\da-zぁ-ゖ]+|準/g;
@@ -34,10 +39,22 @@ export function buildSearchIndex(qualifications: readonly Qualification[]): Sear
   });
 }
 
-/** Returns the qualifications that match every whitespace-separated term of `query`. */
+/** Returns the qualifications that match every term of `query`. */
 export function searchIndex(index: SearchIndex, query: string): Qualification[] {
-  const terms = query.split(/\s+/).map(normalizeText).filter(Boolean);
-  return matchAllTerms(index, terms).map(({ qualification }) => qualification);
+  const foldedQuery = query.normalize('NFKC').trim();
+  if (foldedQuery.length > MAX_QUERY_LENGTH) {
+    return [];
+  }
+  let matches = matchQuery(index, foldedQuery);
+  if (matches.length === 0 && IME_PENDING_CONSONANTS.test(foldedQuery)) {
+    matches = matchQuery(index, foldedQuery.replace(IME_PENDING_CONSONANTS, '$1'));
+  }
+  return matches.map(({ qualification }) => qualification);
+}
+
+function matchQuery(index: SearchIndex, query: string): SearchIndex {
+  const terms = query.split(TERM_DELIMITER).filter((term) => normalizeText(term) !== '');
+  return matchAllTerms(index, terms);
 }
 
 function matchAllTerms(index: SearchIndex, terms: string[]): SearchIndex {
@@ -53,11 +70,12 @@ function matchAllTerms(index: SearchIndex, terms: string[]): SearchIndex {
 }
 
 function matchTerm(index: SearchIndex, term: string): SearchIndex {
-  if (term.length > MAX_TERM_LENGTH) {
-    return [];
+  const normalizedTerm = normalizeText(term);
+  if (UPPERCASE_ABBREVIATION.test(term)) {
+    return matchLiterally(index, normalizedTerm);
   }
   for (const matchStrategy of MATCH_STRATEGIES) {
-    const matches = matchStrategy(index, term);
+    const matches = matchStrategy(index, normalizedTerm);
     if (matches.length > 0) {
       return matches;
     }
@@ -65,9 +83,9 @@ function matchTerm(index: SearchIndex, term: string): SearchIndex {
   return [];
 }
 
-/** An abbreviation must start a word: "it" matches ITパスポート, but not "Practitioner". */
+/** A short Latin term must start a word: "it" matches ITパスポート, but not "Practitioner". */
 function matchLiterally(index: SearchIndex, term: string): SearchIndex {
-  return ABBREVIATION.test(term)
+  return SHORT_LATIN_TERM.test(term)
     ? index.filter(({ latinWords }) => latinWords.some((word) => word.startsWith(term)))
     : index.filter(({ text }) => text.includes(term));
 }
