@@ -1,9 +1,9 @@
+import { createFaultyStorage } from '../../dev/faultyStorage';
+import { createMemoryStorage } from '../../dev/memoryStorage';
+import { buildRecord, buildRecords, saveRecords } from '../../dev/sampleRecords';
 import { createHistoryStore, HISTORY_PAGE_SIZE } from '../../features/history/historyStore';
 import { createRepository } from '../../features/records';
 import { buildResultKey } from '../../features/records/storageKeys';
-import { createFaultyStorage } from '../support/faultyStorage';
-import { createMemoryStorage } from '../support/memoryStorage';
-import { buildRecord, buildRecords, saveRecords } from '../support/recordFactories';
 
 const records = buildRecords(2 * HISTORY_PAGE_SIZE + 5);
 const results = records.map(({ result }) => result);

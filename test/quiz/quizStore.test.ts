@@ -1,8 +1,8 @@
+import { buildSession, shippedContent } from '../../dev/sampleRecords';
 import { canSubmitSelection, createQuizStore } from '../../features/quiz/quizStore';
 import { StorageError } from '../../features/records';
 import { answerQuestions, createQuizServices } from '../records/launchStores';
 import { createMemoryRepository } from '../support/memoryRepository';
-import { buildSession, shippedContent } from '../support/recordFactories';
 
 function buildQuestion(orderIndex, id, kind, optionIds) {
   const options = optionIds.map((optionId) => ({

@@ -1,5 +1,5 @@
+import { buildSession } from '../../dev/sampleRecords';
 import { reconcileSession } from '../../features/quiz/reconcileSession';
-import { buildSession } from '../support/recordFactories';
 
 function buildQuestion(id, kind = 'binary', optionIds = ['a', 'b']) {
   return { id, kind, options: optionIds.map((optionId) => ({ id: optionId })) };

@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '../support/memoryStorage';
 import { answerQuestions, launchStores } from './launchStores';
+import { createMemoryStorage } from '../../dev/memoryStorage';
 
 let firstTab, secondTab;
 

@@ -1,8 +1,8 @@
-import { HISTORY_PAGE_SIZE } from '../../features/history/historyStore';
-import { createMemoryStorage } from '../support/memoryStorage';
-import { buildRecords, buildSession } from '../support/recordFactories';
 import { launchStores } from './launchStores';
 import { buildEntries } from './storedEntries';
+import { createMemoryStorage } from '../../dev/memoryStorage';
+import { buildRecords, buildSession } from '../../dev/sampleRecords';
+import { HISTORY_PAGE_SIZE } from '../../features/history/historyStore';
 
 const RESULT_COUNT = 1000;
 const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;

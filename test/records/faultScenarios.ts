@@ -1,5 +1,5 @@
-import { buildRecord, buildRecords, buildSession } from '../support/recordFactories';
 import { answerQuestion } from './launchStores';
+import { buildRecord, buildRecords, buildSession } from '../../dev/sampleRecords';
 
 const pastRecords = buildRecords(2);
 const [newerResult, olderResult] = pastRecords.map(({ result }) => result);

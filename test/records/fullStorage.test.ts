@@ -1,8 +1,8 @@
-import { createFaultyStorage } from '../support/faultyStorage';
-import { createMemoryStorage } from '../support/memoryStorage';
-import { buildRecords, buildSession } from '../support/recordFactories';
 import { answerQuestion, launchStores } from './launchStores';
 import { buildEntries } from './storedEntries';
+import { createFaultyStorage } from '../../dev/faultyStorage';
+import { createMemoryStorage } from '../../dev/memoryStorage';
+import { buildRecords, buildSession } from '../../dev/sampleRecords';
 
 const records = buildRecords(3, 'thorough');
 const results = records.map(({ result }) => result);

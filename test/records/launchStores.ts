@@ -1,7 +1,7 @@
+import { shippedContent } from '../../dev/sampleRecords';
 import { createHistoryStore } from '../../features/history/historyStore';
 import { createQuizStore } from '../../features/quiz/quizStore';
 import { createRepository } from '../../features/records';
-import { shippedContent } from '../support/recordFactories';
 
 /** Deterministic services. Ids are `${idPrefix}-1`, `${idPrefix}-2` and so on. */
 export function createQuizServices(repository, idPrefix = 'id') {

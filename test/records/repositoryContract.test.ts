@@ -1,7 +1,7 @@
+import { createMemoryStorage } from '../../dev/memoryStorage';
+import { buildRecord, buildRecords, buildSession, saveRecords } from '../../dev/sampleRecords';
 import { createRepository } from '../../features/records';
 import { createMemoryRepository } from '../support/memoryRepository';
-import { createMemoryStorage } from '../support/memoryStorage';
-import { buildRecord, buildRecords, buildSession, saveRecords } from '../support/recordFactories';
 
 const [newest, middle, oldest] = buildRecords(3);
 const unfinishedSession = buildSession({ index: 10, mode: 'thorough', answerCount: 9 });

@@ -1,13 +1,13 @@
+import { buildEntries } from './storedEntries';
+import { createFaultyStorage } from '../../dev/faultyStorage';
+import { createMemoryStorage } from '../../dev/memoryStorage';
+import { buildRecord, buildRecords, buildSession } from '../../dev/sampleRecords';
 import { createRepository, requireStorageError } from '../../features/records';
 import {
   buildResultKey,
   SCHEMA_VERSION_KEY,
   SESSIONS_KEY,
 } from '../../features/records/storageKeys';
-import { createFaultyStorage } from '../support/faultyStorage';
-import { createMemoryStorage } from '../support/memoryStorage';
-import { buildRecord, buildRecords, buildSession } from '../support/recordFactories';
-import { buildEntries } from './storedEntries';
 
 const records = buildRecords(3);
 const [newest, middle, oldest] = records;

@@ -1,6 +1,6 @@
+import { createMemoryStorage } from '../../dev/memoryStorage';
+import { saveRecords } from '../../dev/sampleRecords';
 import { createRepository } from '../../features/records';
-import { createMemoryStorage } from '../support/memoryStorage';
-import { saveRecords } from '../support/recordFactories';
 
 /** Returns the raw entries left by saving `records` and then each of `sessions` in order. */
 export async function buildEntries({ records = [], sessions = [] }) {

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../features/records';
+import type { KeyValueStorage } from '../features/records';
 
 type MethodName = keyof KeyValueStorage;
 

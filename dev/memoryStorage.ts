@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../../features/records';
+import type { KeyValueStorage } from '../features/records';
 
 interface MemoryStorage extends KeyValueStorage {
   /** Returns a copy of every key and value. */

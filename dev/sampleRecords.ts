@@ -1,14 +1,20 @@
-import { createHash } from 'node:crypto';
+import { randomInt, randomLcg } from 'd3-random';
 
-import { parseContent, readBundledContent } from '../../features/content';
+import { createMemoryStorage } from './memoryStorage';
+import { parseContent, readBundledContent } from '../features/content';
 import {
   type Answer,
   getSelectionLimit,
   QUESTION_COUNTS,
   type QuizMode,
   selectQuestions,
-} from '../../features/diagnosis';
-import { createResult, type QuizSession, type Repository } from '../../features/records';
+} from '../features/diagnosis';
+import {
+  createRepository,
+  createResult,
+  type QuizSession,
+  type Repository,
+} from '../features/records';
 
 const FIRST_TIMESTAMP_MS = Date.parse('2027-01-01T03:00:00.000Z');
 const RECORD_INTERVAL_MS = 60_000;
@@ -27,10 +33,10 @@ function buildUuid(prefix: string, index: number) {
 }
 
 function buildAnswers(mode: QuizMode, seed: number): Answer[] {
+  const createIntegerGenerator = randomInt.source(randomLcg(seed));
   return selectQuestions(shippedContent.questions, mode).map((question) => {
-    const seededBytes = createHash('sha256').update(`${seed}/${question.id}`).digest();
-    const optionCount = 1 + (seededBytes.readUInt8(0) % getSelectionLimit(question));
-    const startIndex = seededBytes.readUInt8(1) % (question.options.length - optionCount + 1);
+    const optionCount = 1 + createIntegerGenerator(getSelectionLimit(question))();
+    const startIndex = createIntegerGenerator(question.options.length - optionCount + 1)();
     const options = question.options.slice(startIndex, startIndex + optionCount);
     return { questionId: question.id, optionIds: options.map(({ id }) => id) };
   });
@@ -63,16 +69,24 @@ export function buildRecord({ index = 0, mode = 'quick' }: RecordOptions = {}) {
   return { result, session };
 }
 
+export type SampleRecord = ReturnType<typeof buildRecord>;
+
 /** Builds the records of indexes 0 to `recordCount - 1`, newest first. */
 export function buildRecords(recordCount: number, mode: QuizMode = 'quick') {
   return Array.from({ length: recordCount }, (_, index) => buildRecord({ index, mode })).reverse();
 }
 
-export async function saveRecords(
-  repository: Repository,
-  records: ReturnType<typeof buildRecords>,
-) {
+export async function saveRecords(repository: Repository, records: SampleRecord[]) {
   for (const { result, session } of records) {
     await repository.saveResult(result, session);
   }
+}
+
+/** Returns the keys and values that the real repository stores for `records` and `inProgress`. */
+export async function buildStorageEntries(records: SampleRecord[], inProgress?: QuizSession) {
+  const storage = createMemoryStorage();
+  const repository = createRepository(storage);
+  await saveRecords(repository, records);
+  if (inProgress) await repository.saveSession(inProgress);
+  return storage.dumpEntries();
 }
