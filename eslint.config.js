@@ -40,7 +40,7 @@ function createImportZones(orderedPaths) {
 }
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'android', 'ios', '**/.expo', 'test-results', 'screenshots']),
+  globalIgnores(['**/dist', 'android', 'ios', '**/.expo', 'test-results', 'screenshots']),
   expoConfig,
   {
     files: ['**/*.{ts,tsx}'],
@@ -49,6 +49,14 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
       'no-empty': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
@@ -77,6 +85,7 @@ module.exports = defineConfig([
           .concat('upload', 'createUploadTask')
           .map((property) => ({ property, message: NETWORK_MESSAGE })),
         { object: 'window', property: 'open', message: NETWORK_MESSAGE },
+        { object: 'Animated', property: 'Image', message: NETWORK_MESSAGE },
         { property: 'toSorted', message: HERMES_MESSAGE },
         { property: 'groupBy', message: HERMES_MESSAGE },
         { property: 'crypto', message: HERMES_MESSAGE },
@@ -85,7 +94,13 @@ module.exports = defineConfig([
       'no-restricted-imports': [
         'error',
         { name: 'expo/fetch', message: NETWORK_MESSAGE },
+        {
+          name: 'expo-file-system',
+          importNames: ['DownloadTask', 'UploadTask'],
+          message: NETWORK_MESSAGE,
+        },
         { name: 'expo-file-system/legacy', message: NETWORK_MESSAGE },
+        { name: 'react-native-svg/css', message: NETWORK_MESSAGE },
         {
           name: 'react-native',
           importNames: ['Linking', 'Image', 'ImageBackground', 'Networking'],
@@ -100,6 +115,7 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: 'ImportExpression', message: `import() loads a chunk. ${NETWORK_MESSAGE}` },
+        { selector: 'JSXMemberExpression[property.name="Image"]', message: NETWORK_MESSAGE },
         { selector: 'JSXAttribute[name.name="href"]', message: NETWORK_MESSAGE },
       ],
     },

@@ -37,6 +37,10 @@ test.each([
   "import { Networking } from 'react-native';",
   "import { SvgUri } from 'react-native-svg';",
   "import { Image } from 'react-native-svg';",
+  "import { SvgCssUri } from 'react-native-svg/css';",
+  "import { DownloadTask } from 'expo-file-system';",
+  "import { UploadTask } from 'expo-file-system';",
+  '<Animated.Image source={source} />;',
   "import('react');",
   '<Text href={url} />;',
 ])('ESLint rejects network access in shipped code: %s', (sourceCode) => {
