@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CARD_STYLE, COLORS, SPACING } from '../lib/theme';
 import { AppText } from './AppText';
+import { CARD_STYLE, COLORS, SPACING } from '../lib/theme';
 
 interface Props {
   figures: { label: string; value: ReactNode }[];

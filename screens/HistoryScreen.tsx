@@ -34,7 +34,7 @@ export function HistoryScreen() {
 
 function HistoryBody() {
   const navigation = useStackNavigation();
-  const { results, failure, loadReadableResults } = useHistory();
+  const { results, hasNextPage, failure, loadReadableResults } = useHistory();
 
   if (failure) {
     return (
@@ -49,8 +49,8 @@ function HistoryBody() {
       </StorageErrorView>
     );
   }
-  if (results === null) return <LoadingView />;
-  if (results.length > 0) return <HistoryList results={results} />;
+  if (results && results.length > 0) return <HistoryList results={results} />;
+  if (!results || hasNextPage) return <LoadingView />;
   return (
     <ScrollColumn>
       <MessageView typeId="otter" {...HISTORY_TEXT.empty}>

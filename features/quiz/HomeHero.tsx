@@ -10,6 +10,9 @@ import { HOME_TEXT } from '../../lib/text/home';
 import { CORAL_GRADIENT, RADII, SPACING } from '../../lib/theme';
 import { AnimalRow } from '../animals';
 
+/** How far the first card of Home overlaps the hero. */
+const CARD_OVERLAP = 48;
+
 export function HomeHero() {
   const { isShort } = useLayout();
 
@@ -18,7 +21,7 @@ export function HomeHero() {
       <TabHeader title={COMMON_TEXT.appName} />
       <View style={[styles.body, isShort && styles.shortBody]}>
         <AnimalRow />
-        <View>
+        <View style={styles.copy}>
           <Heading size={isShort ? 'xl' : 'xxl'} isCentered>
             {HOME_TEXT.headline}
           </Heading>
@@ -32,11 +35,10 @@ export function HomeHero() {
 }
 
 const styles = StyleSheet.create({
-  // The negative margin lets the first card overlap the hero.
   hero: {
-    flexGrow: 1,
-    marginBottom: -SPACING.xl,
-    paddingBottom: SPACING.xl,
+    flexGrow: 3,
+    marginBottom: -CARD_OVERLAP,
+    paddingBottom: CARD_OVERLAP,
     borderBottomLeftRadius: RADII.hero,
     borderBottomRightRadius: RADII.hero,
   },
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingBottom: SPACING.xl,
   },
+  copy: { gap: SPACING.xs },
   shortBody: { gap: SPACING.sm, paddingBottom: SPACING.md },
 });

@@ -1,6 +1,8 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { DisclosureButton } from '../../components/DisclosureButton';
 import { LinkCard } from '../../components/LinkCard';
 import { PhraseText } from '../../components/PhraseText';
 import { SectionCard } from '../../components/SectionCard';
@@ -13,6 +15,8 @@ import type { Content } from '../content';
 import { listAlternatives } from '../diagnosis';
 import type { Result } from '../records';
 
+const COLLAPSED_COUNT = 4;
+
 interface Props {
   content: Content;
   result: Result;
@@ -20,12 +24,14 @@ interface Props {
 
 export function AlternativesList({ content, result }: Props) {
   const navigation = useStackNavigation();
+  const [isExpanded, setIsExpanded] = useState(false);
   const { typeId, topQualId, runnerUpQualId, surpriseQualId } = result;
   const alternatives = listAlternatives(content, typeId, [
     topQualId,
     runnerUpQualId,
     surpriseQualId,
   ]);
+  const visibleAlternatives = isExpanded ? alternatives : alternatives.slice(0, COLLAPSED_COUNT);
 
   if (alternatives.length === 0) return null;
   return (
@@ -34,7 +40,7 @@ export function AlternativesList({ content, result }: Props) {
         {RESULT_TEXT.alternativesHint}
       </AppText>
       <View>
-        {alternatives.map((qualification) => (
+        {visibleAlternatives.map((qualification) => (
           <LinkCard
             key={qualification.id}
             style={styles.row}
@@ -50,6 +56,15 @@ export function AlternativesList({ content, result }: Props) {
           </LinkCard>
         ))}
       </View>
+      {alternatives.length > COLLAPSED_COUNT && (
+        <DisclosureButton
+          label={
+            isExpanded ? RESULT_TEXT.showFewer : RESULT_TEXT.formatShowAll(alternatives.length)
+          }
+          isExpanded={isExpanded}
+          onChange={setIsExpanded}
+        />
+      )}
     </SectionCard>
   );
 }

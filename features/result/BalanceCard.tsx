@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button } from '../../components/Button';
+import { DisclosureButton } from '../../components/DisclosureButton';
 import { SectionCard } from '../../components/SectionCard';
 import { RESULT_TEXT } from '../../lib/text/result';
 import { type Content, getAnimalType } from '../content';
@@ -24,12 +24,10 @@ export function BalanceCard({ content, scores }: Props) {
   return (
     <SectionCard title={RESULT_TEXT.balanceTitle}>
       <RadarChart scores={scores} label={RESULT_TEXT.formatChartLabel(topAnimals)} />
-      <Button
-        variant="text"
-        icon={isRankingShown ? 'chevron-up' : 'chevron-down'}
+      <DisclosureButton
         label={isRankingShown ? RESULT_TEXT.hideRanking : RESULT_TEXT.showRanking}
-        aria-expanded={isRankingShown}
-        onPress={() => setIsRankingShown(!isRankingShown)}
+        isExpanded={isRankingShown}
+        onChange={setIsRankingShown}
       />
       {isRankingShown && <ScoreRanking rankedTypes={rankedTypes} scores={scores} />}
     </SectionCard>

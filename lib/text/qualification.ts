@@ -1,5 +1,5 @@
 export const QUALIFICATION_TEXT = {
-  entryBadges: { open: 'だれでも受験できる', course: '講座が必須', restricted: '受験条件あり' },
+  entryBadges: { open: '誰でも受験できる', course: '講座が必須', restricted: '受験条件あり' },
   formatMinimumAge: (age: number) => `${age}歳以上`,
   paused: '休止の案内あり',
   national: '国家資格',
@@ -19,7 +19,7 @@ export const QUALIFICATION_TEXT = {
   profileTitle: '基本情報',
   formalName: '正式名称',
   reading: '読み',
-  aliases: 'ほかの呼び方',
+  aliases: '別名・関連することば',
   organiser: '主催',
   kind: '種類',
   nonNational: '民間・公的団体の資格や検定',

@@ -12,7 +12,7 @@ export const RESULT_TEXT = {
   ],
   slotLabels: { top: 'イチオシ', runnerUp: 'こちらもおすすめ', surprise: '意外と合うかも' },
   listSurprisePhrases: (trait: string) => [
-    'あなたにかくれた、',
+    'あなたのもうひとつの顔、',
     `${trait}一面から`,
     '選びました。',
   ],
@@ -30,6 +30,8 @@ export const RESULT_TEXT = {
   formatPoints: (points: number) => `${points}点`,
   alternativesTitle: 'ほかにも合いそうな資格',
   alternativesHint: 'どれも、未経験からはじめられます。',
+  formatShowAll: (count: number) => `${count}件すべて見る`,
+  showFewer: '一覧をたたむ',
   retake: 'もう一度',
   home: 'ホーム',
   notFound: {
