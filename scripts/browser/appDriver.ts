@@ -1,0 +1,73 @@
+/** Operates the web build as a user does. Shared by the browser tests, screenshots and benchmark. */
+import type { Page } from '@playwright/test';
+
+import { shippedContent } from '../../dev/sampleRecords';
+import {
+  type Answer,
+  getAnsweredOptionIds,
+  type QuizMode,
+  selectQuestions,
+} from '../../features/diagnosis';
+import { COMMON_TEXT } from '../../lib/text/common';
+import { HISTORY_TEXT } from '../../lib/text/history';
+import { HOME_TEXT } from '../../lib/text/home';
+import { QUIZ_TEXT } from '../../lib/text/quiz';
+
+const SWIPE_DISTANCE = 110;
+
+/** A string `name` must equal the accessible name. */
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getTag(page: Page, label: string) {
+  return page.getByRole('checkbox', { name: label, exact: true });
+}
+
+export async function openTab(page: Page, tabName: keyof typeof COMMON_TEXT.tabs) {
+  await page.getByRole('tab', { name: COMMON_TEXT.tabs[tabName] }).click();
+}
+
+export async function startQuiz(page: Page, mode: QuizMode) {
+  await getButton(page, new RegExp(`問 ?${COMMON_TEXT.modeNames[mode]}`)).click();
+}
+
+/** Gives `answers` in the order that `mode` asks them, starting at the question on screen. */
+export async function answerQuestions(page: Page, mode: QuizMode, answers: readonly Answer[]) {
+  for (const question of selectQuestions(shippedContent.questions, mode)) {
+    const optionIds = getAnsweredOptionIds(question, answers);
+    if (optionIds.length === 0) continue;
+    for (const { label } of question.options.filter(({ id }) => optionIds.includes(id))) {
+      await (question.kind === 'tags' ? getTag(page, label) : getButton(page, label)).click();
+    }
+    if (question.kind === 'tags') await getButton(page, QUIZ_TEXT.next).click();
+  }
+}
+
+/** Writes `entries` to the storage of the open page and restarts the app. */
+export async function restartWithStorage(page: Page, entries: Record<string, string>) {
+  await page.evaluate((items) => {
+    for (const [key, value] of Object.entries(items)) localStorage.setItem(key, value);
+  }, entries);
+  await page.reload();
+}
+
+export async function resumeQuiz(page: Page) {
+  await getButton(page, new RegExp(HOME_TEXT.resume)).click();
+}
+
+export function getHistoryRows(page: Page) {
+  const { quick, thorough } = HISTORY_TEXT.modeBadges;
+  return getButton(page, new RegExp(`(${quick}|${thorough})$`));
+}
+
+export async function swipeRowWithMouse(page: Page, rowIndex: number) {
+  const row = getHistoryRows(page).nth(rowIndex);
+  await row.hover();
+  const { left, right, top, bottom } = await row.evaluate((element) =>
+    element.getBoundingClientRect(),
+  );
+  await page.mouse.down();
+  await page.mouse.move((left + right) / 2 - SWIPE_DISTANCE, (top + bottom) / 2, { steps: 10 });
+  await page.mouse.up();
+}
