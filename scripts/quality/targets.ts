@@ -1,5 +1,5 @@
-import type { QuizMode } from '../../features/diagnosis';
 import type { QualityMetrics } from './measureQuality';
+import type { QuizMode } from '../../features/diagnosis';
 
 export interface Target {
   metricName: keyof QualityMetrics;

@@ -1,9 +1,9 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
-import { type Question, TYPE_IDS } from '../../features/content';
-import { QUIZ_MODES, selectQuestions } from '../../features/diagnosis';
 import { createContent, createQualification, createQuestion } from './contentFactories';
 import { listLegalAnswers } from './listLegalAnswers';
+import { type Question, TYPE_IDS } from '../../features/content';
+import { QUIZ_MODES, selectQuestions } from '../../features/diagnosis';
 
 /** Few ids, so that the suggestion lists overlap in most runs. */
 const QUALIFICATION_IDS = ['first', 'second', 'third', 'fourth'];

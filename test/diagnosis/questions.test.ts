@@ -1,5 +1,6 @@
 import { describe, expect, test } from '@jest/globals';
 
+import { createAnswer, createQuestion } from './contentFactories';
 import {
   getAnsweredOptionIds,
   getSelectionLimit,
@@ -7,7 +8,6 @@ import {
   selectQuestions,
   upsertAnswer,
 } from '../../features/diagnosis';
-import { createAnswer, createQuestion } from './contentFactories';
 
 const binaryQuestion = createQuestion('binary', [{}, {}], { kind: 'binary' });
 const tagQuestion = createQuestion('tags', [{}, {}, {}, {}]);
