@@ -1,3 +1,4 @@
+import { computeMean, computeMedian } from '../statistics';
 import { createAnswerSimulator } from './answerSimulator';
 import { countCharacters } from './countCharacters';
 import { type Content, TYPE_IDS, type TypeId } from '../../features/content';
@@ -63,14 +64,4 @@ function measureRandomPeople(
 
 function countByType(diagnoses: readonly { typeId: TypeId }[], typeId: TypeId): number {
   return diagnoses.filter((diagnosis) => diagnosis.typeId === typeId).length;
-}
-
-function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
-}
-
-function computeMedian(values: readonly number[]): number {
-  const sortedValues = [...values].sort((left, right) => left - right);
-  const middleIndex = (values.length - 1) / 2;
-  return computeMean(sortedValues.slice(Math.floor(middleIndex), Math.ceil(middleIndex) + 1));
 }
