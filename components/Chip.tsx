@@ -16,10 +16,10 @@ interface Props {
 }
 
 export function Chip({ textSize = 'sm', style, ...checkableProps }: Props) {
-  const { label, isChecked } = checkableProps;
+  const { role, label, isChecked } = checkableProps;
   return (
     <Checkable {...checkableProps} style={[styles.chip, isChecked && styles.checked, style]}>
-      {isChecked && <Icon name="checkmark-circle" size={16} color="coral" />}
+      {role === 'checkbox' && isChecked && <Icon name="checkmark-circle" size={16} color="coral" />}
       <AppText size={textSize} color={isChecked ? 'coral' : 'body'} isBold isCentered>
         {label}
       </AppText>

@@ -31,6 +31,5 @@ export const ABOUT_TEXT = {
   licenses: 'ライセンス',
   formatLicenseName: (licenseId: string) => `${licenseId} ライセンス`,
   licensesSummary: 'フォントとライブラリ',
-  licensesIntroduction:
-    'このアプリは、次のフォントとライブラリを使っています。作者のみなさんに感謝します。',
+  licensesIntroduction: 'このアプリを支えるフォントとライブラリです。作者のみなさんに感謝します。',
 } as const;
