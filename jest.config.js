@@ -17,7 +17,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: '<rootDir>/test/support/platformResolver.js',
     transform: BABEL_TRANSFORM_FOR_MJS,
     transformIgnorePatterns,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
