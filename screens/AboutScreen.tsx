@@ -1,4 +1,5 @@
 import { AppText } from '../components/AppText';
+import { Deferred } from '../components/Deferred';
 import { LinkCard } from '../components/LinkCard';
 import { Screen } from '../components/Screen';
 import { ScrollColumn } from '../components/ScrollColumn';
@@ -19,17 +20,19 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>) {
         <AppIdentity />
         <PrivacyCard />
         <ParagraphsCard title={ABOUT_TEXT.methodTitle} paragraphs={ABOUT_TEXT.methodParagraphs} />
-        {content && <AnimalsCard animalTypes={content.types} />}
-        <ParagraphsCard
-          title={ABOUT_TEXT.informationTitle}
-          paragraphs={ABOUT_TEXT.informationParagraphs}
-        />
-        <LinkCard onPress={() => navigation.navigate('Licenses')}>
-          <AppText isBold>{ABOUT_TEXT.licenses}</AppText>
-          <AppText size="sm" color="muted">
-            {ABOUT_TEXT.licensesSummary}
-          </AppText>
-        </LinkCard>
+        <Deferred>
+          {content && <AnimalsCard animalTypes={content.types} />}
+          <ParagraphsCard
+            title={ABOUT_TEXT.informationTitle}
+            paragraphs={ABOUT_TEXT.informationParagraphs}
+          />
+          <LinkCard onPress={() => navigation.navigate('Licenses')}>
+            <AppText isBold>{ABOUT_TEXT.licenses}</AppText>
+            <AppText size="sm" color="muted">
+              {ABOUT_TEXT.licensesSummary}
+            </AppText>
+          </LinkCard>
+        </Deferred>
       </ScrollColumn>
     </Screen>
   );

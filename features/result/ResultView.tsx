@@ -1,5 +1,4 @@
-import { useDeferredValue } from 'react';
-
+import { Deferred } from '../../components/Deferred';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { getAnimalType, useContent } from '../content';
 import { SUGGESTION_SLOTS } from '../diagnosis';
@@ -19,8 +18,6 @@ interface Props {
 
 export function ResultView({ result }: Props) {
   const content = useContent();
-  // The sections below the suggestions start off screen, so they render in a second pass.
-  const isFirstRender = useDeferredValue(false, true);
   const { mode, typeId, scores, fitPercent, snapshot } = result;
 
   return (
@@ -32,15 +29,13 @@ export function ResultView({ result }: Props) {
       {SUGGESTION_SLOTS.map((slot) => (
         <SuggestionCard key={slot} result={result} slot={slot} />
       ))}
-      {!isFirstRender && (
-        <>
-          <ReasonsCard reasons={snapshot.reasons} />
-          {content && mode === 'thorough' && <BalanceCard content={content} scores={scores} />}
-          {content && <TypeAdvice animalType={getAnimalType(content, typeId)} />}
-          {content && <AlternativesList content={content} result={result} />}
-          <ResultActions result={result} />
-        </>
-      )}
+      <Deferred>
+        <ReasonsCard reasons={snapshot.reasons} />
+        {content && mode === 'thorough' && <BalanceCard content={content} scores={scores} />}
+        {content && <TypeAdvice animalType={getAnimalType(content, typeId)} />}
+        {content && <AlternativesList content={content} result={result} />}
+        <ResultActions result={result} />
+      </Deferred>
     </ScrollColumn>
   );
 }
