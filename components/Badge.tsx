@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
 import { RADII, SPACING, type TextSize, type Tone, TONE_FILLS } from '../lib/theme';
+import { AppText } from './AppText';
 
 interface Props {
   label: string;

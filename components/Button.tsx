@@ -1,11 +1,11 @@
 import type { Ref } from 'react';
 import { type StyleProp, StyleSheet, type View, type ViewStyle } from 'react-native';
 
+import { MIN_TOUCH_SIZE } from '../lib/layout';
+import { COLORS, RADII, SPACING, TEXT_COLORS } from '../lib/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { MIN_TOUCH_SIZE } from '../lib/layout';
-import { COLORS, RADII, SPACING, TEXT_COLORS } from '../lib/theme';
 
 const LABEL_COLORS = { primary: 'inverse', secondary: 'body', text: 'coral' } as const;
 

@@ -1,10 +1,10 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { MIN_TOUCH_SIZE } from '../lib/layout';
+import { COLORS, RADII, SPACING, type TextSize } from '../lib/theme';
 import { AppText } from './AppText';
 import { Checkable } from './Checkable';
 import { Icon } from './Icon';
-import { MIN_TOUCH_SIZE } from '../lib/layout';
-import { COLORS, RADII, SPACING, type TextSize } from '../lib/theme';
 
 interface Props {
   role: 'checkbox' | 'radio';

@@ -1,15 +1,15 @@
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MIN_TOUCH_SIZE } from '../lib/layout';
+import { COMMON_TEXT } from '../lib/text/common';
+import { COLORS, RADII, SPACING } from '../lib/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Entrance } from './Entrance';
 import { Heading } from './Heading';
 import { PressLockOverlay } from './PressLock';
 import { Touchable } from './Touchable';
-import { MIN_TOUCH_SIZE } from '../lib/layout';
-import { COMMON_TEXT } from '../lib/text/common';
-import { COLORS, RADII, SPACING } from '../lib/theme';
 
 interface Props {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { CARD_STYLE, COLORS, SPACING } from '../lib/theme';
+import { AppText } from './AppText';
 
 interface Props {
   figures: { label: string; value: ReactNode }[];

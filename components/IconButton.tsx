@@ -1,10 +1,10 @@
 import type { Ref } from 'react';
 import { StyleSheet, type View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
-import { Touchable } from './Touchable';
 import { MIN_TOUCH_SIZE } from '../lib/layout';
 import { COLORS, RADII, SHADOW } from '../lib/theme';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface Props {
   ref?: Ref<View>;

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { RADII, type TextColor } from '../lib/theme';
+import { Icon, type IconName } from './Icon';
 
 interface Props {
   icon: IconName;

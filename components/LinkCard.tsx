@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { CARD_STYLE, SPACING } from '../lib/theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
-import { CARD_STYLE, SPACING } from '../lib/theme';
 
 interface Props {
   leading?: ReactNode;

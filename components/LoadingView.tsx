@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { LiveRegion } from './LiveRegion';
 import { COMMON_TEXT } from '../lib/text/common';
 import { COLORS, SPACING } from '../lib/theme';
+import { AppText } from './AppText';
+import { LiveRegion } from './LiveRegion';
 
 /** A read that finishes within this delay shows no spinner, which would only flicker. */
 const SPINNER_DELAY_MS = 200;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { useScrollContentStyle } from './useScrollContentStyle';
 import { SPACING } from '../lib/theme';
+import { useScrollContentStyle } from './useScrollContentStyle';
 
 interface Props {
   /** Set when the content may hold no control, so that a keyboard can still scroll it. */

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CARD_STYLE, SPACING, type Tone, TONE_FILLS } from '../lib/theme';
 import { Heading } from './Heading';
 import { Icon, type IconName } from './Icon';
-import { CARD_STYLE, SPACING, type Tone, TONE_FILLS } from '../lib/theme';
 
 interface Props {
   title: string;

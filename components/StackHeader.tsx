@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { HeaderBar } from './HeaderBar';
-import { Heading } from './Heading';
-import { IconButton } from './IconButton';
 import { MIN_TOUCH_SIZE } from '../lib/layout';
 import { useStackNavigation } from '../lib/routes';
 import { COMMON_TEXT } from '../lib/text/common';
+import { HeaderBar } from './HeaderBar';
+import { Heading } from './Heading';
+import { IconButton } from './IconButton';
 
 const DISMISS_ICONS = { back: 'chevron-back', close: 'close' } as const;
 

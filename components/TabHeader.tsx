@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { useStackNavigation } from '../lib/routes';
+import { COMMON_TEXT } from '../lib/text/common';
 import { HeaderBar } from './HeaderBar';
 import { Heading } from './Heading';
 import { IconButton } from './IconButton';
-import { useStackNavigation } from '../lib/routes';
-import { COMMON_TEXT } from '../lib/text/common';
 
 interface Props {
   title: string;

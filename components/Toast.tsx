@@ -2,11 +2,11 @@ import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { createRequiredContext } from '../lib/createRequiredContext';
+import { RADII, SPACING, TEXT_COLORS } from '../lib/theme';
 import { AppText } from './AppText';
 import { Entrance } from './Entrance';
 import { LiveRegion } from './LiveRegion';
-import { createRequiredContext } from '../lib/createRequiredContext';
-import { RADII, SPACING, TEXT_COLORS } from '../lib/theme';
 
 const TOAST_DURATION_MS = 2500;
 /** Keeps the toast above the tab bar. */

@@ -7,8 +7,8 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { usePressLock } from './PressLock';
 import { PRESSED_STYLE } from '../lib/theme';
+import { usePressLock } from './PressLock';
 
 interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
   ref?: Ref<View>;

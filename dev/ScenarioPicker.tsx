@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { Button, ScrollView, StyleSheet } from 'react-native';
 
 import { App } from '../App';
-import { SCENARIOS } from './scenarios';
 import { SPACING, TEXT_COLORS } from '../lib/theme';
 import { createDeviceServices } from '../shell/createDeviceServices';
 import type { Services } from '../shell/services';
+import { SCENARIOS } from './scenarios';
 
 /** Lists the scenarios, then runs the real app on the stand-ins of the chosen one. */
 export function ScenarioPicker() {

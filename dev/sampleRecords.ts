@@ -1,6 +1,5 @@
 import { randomInt, randomLcg } from 'd3-random';
 
-import { createMemoryStorage } from './memoryStorage';
 import { parseContent, readBundledContent } from '../features/content';
 import {
   type Answer,
@@ -15,6 +14,7 @@ import {
   type QuizSession,
   type Repository,
 } from '../features/records';
+import { createMemoryStorage } from './memoryStorage';
 
 const FIRST_TIMESTAMP_MS = Date.parse('2027-01-01T03:00:00.000Z');
 const RECORD_INTERVAL_MS = 60_000;

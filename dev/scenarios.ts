@@ -1,11 +1,11 @@
-import { createFaultyStorage } from './faultyStorage';
-import { createMemoryStorage } from './memoryStorage';
-import { buildRecord, buildRecords, buildStorageEntries } from './sampleRecords';
-import { createSlowStorage } from './slowStorage';
 import { readBundledContent } from '../features/content';
 import { createRepository, type Result } from '../features/records';
 import { buildResultKey, SCHEMA_VERSION_KEY } from '../features/records/storageKeys';
 import type { Services } from '../shell/services';
+import { createFaultyStorage } from './faultyStorage';
+import { createMemoryStorage } from './memoryStorage';
+import { buildRecord, buildRecords, buildStorageEntries } from './sampleRecords';
+import { createSlowStorage } from './slowStorage';
 
 const SHORT_HISTORY_LENGTH = 5;
 const LONG_HISTORY_LENGTH = 1000;

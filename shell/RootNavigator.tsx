@@ -1,8 +1,6 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { LINKING } from './linking';
-import { TabNavigator } from './TabNavigator';
 import { usePressLock } from '../components/PressLock';
 import { useIsMotionReduced } from '../components/ReducedMotion';
 import type { StackRoutes } from '../lib/routes';
@@ -12,6 +10,8 @@ import { LicensesScreen } from '../screens/LicensesScreen';
 import { QualificationScreen } from '../screens/QualificationScreen';
 import { QuestionScreen } from '../screens/QuestionScreen';
 import { ResultScreen } from '../screens/ResultScreen';
+import { LINKING } from './linking';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

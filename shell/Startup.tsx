@@ -1,13 +1,13 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useCallback, useEffect } from 'react';
 
+import { LoadingView } from '../components/LoadingView';
+import { Screen } from '../components/Screen';
+import { ResetProvider, StorageErrorView, useStorageRead } from '../features/recovery';
 import { RootNavigator } from './RootNavigator';
 import type { Services } from './services';
 import { StoreProviders } from './StoreProviders';
 import { useBundledFonts } from './useBundledFonts';
-import { LoadingView } from '../components/LoadingView';
-import { Screen } from '../components/Screen';
-import { ResetProvider, StorageErrorView, useStorageRead } from '../features/recovery';
 
 interface Props {
   services: Services;

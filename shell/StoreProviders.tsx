@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import type { Services } from './services';
 import { useContent } from '../features/content';
 import { createHistoryStore, HistoryStoreProvider } from '../features/history';
 import { createQuizStore, QuizStoreProvider } from '../features/quiz';
 import type { QuizSession } from '../features/records';
+import type { Services } from './services';
 
 interface Props {
   services: Services;

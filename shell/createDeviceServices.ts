@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import type { Services } from './services';
 import { readBundledContent } from '../features/content';
 import { playHapticTick } from '../features/quiz';
 import { createRepository } from '../features/records';
 import { deviceSharing } from '../features/sharing';
+import type { Services } from './services';
 
 export function createDeviceServices(): Services {
   return {

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AnimalPortrait } from './AnimalPortrait';
 import { SPACING } from '../../lib/theme';
+import { AnimalPortrait } from './AnimalPortrait';
 
 const TILES = [
   { typeId: 'owl', sizeRatio: 0.62, rotate: '-9deg' },

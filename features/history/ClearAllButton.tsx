@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { useHistory } from './historyContext';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { HISTORY_TEXT } from '../../lib/text/history';
+import { useHistory } from './historyContext';
 
 export function ClearAllButton() {
   const { clearAll } = useHistory();

@@ -1,7 +1,7 @@
 import { type StoreApi, useStore } from 'zustand';
 
-import type { HistoryState } from './historyStore';
 import { createRequiredContext } from '../../lib/createRequiredContext';
+import type { HistoryState } from './historyStore';
 
 const [HistoryStoreProvider, useHistoryStore] =
   createRequiredContext<StoreApi<HistoryState>>('HistoryStore');

@@ -1,7 +1,7 @@
 import { type StoreApi, useStore } from 'zustand';
 
-import type { QuizState } from './quizStore';
 import { createRequiredContext } from '../../lib/createRequiredContext';
+import type { QuizState } from './quizStore';
 
 const [QuizStoreProvider, useQuizStore] = createRequiredContext<StoreApi<QuizState>>('QuizStore');
 

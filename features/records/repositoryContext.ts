@@ -1,4 +1,4 @@
-import type { Repository } from './repository';
 import { createRequiredContext } from '../../lib/createRequiredContext';
+import type { Repository } from './repository';
 
 export const [RepositoryProvider, useRepository] = createRequiredContext<Repository>('Repository');

@@ -3,8 +3,8 @@ import { File, Paths } from 'expo-file-system';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { findNodeHandle, Platform, Share } from 'react-native';
 
-import type { SharingService } from './sharingService';
 import { SHARING_TEXT } from '../../lib/text/sharing';
+import type { SharingService } from './sharingService';
 
 /** One fixed path, overwritten by each share. It outlives the sheet because the receiver reads it later. */
 function getTemporaryFile() {

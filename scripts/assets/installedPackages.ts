@@ -1,7 +1,7 @@
 import path from 'node:path';
 
-import { resolveProjectPath } from './projectFiles';
 import { dependencies } from '../../package.json';
+import { resolveProjectPath } from './projectFiles';
 
 export interface InstalledPackage {
   name: string;

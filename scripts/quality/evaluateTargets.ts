@@ -1,6 +1,6 @@
+import type { QuizMode } from '../../features/diagnosis';
 import type { QualityMetrics } from './measureQuality';
 import { type Target, TARGETS } from './targets';
-import type { QuizMode } from '../../features/diagnosis';
 
 export interface TargetResult {
   target: Target;

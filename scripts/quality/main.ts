@@ -1,9 +1,9 @@
+import { readBundledContent, TYPE_IDS } from '../../features/content';
+import { QUIZ_MODES, validateContent } from '../../features/diagnosis';
 import { evaluateTargets } from './evaluateTargets';
 import { formatTable } from './formatTable';
 import { measureQuality } from './measureQuality';
 import { parseSeed } from './parseSeed';
-import { readBundledContent, TYPE_IDS } from '../../features/content';
-import { QUIZ_MODES, validateContent } from '../../features/diagnosis';
 
 const PERSON_COUNT_PER_TYPE = 5_000;
 

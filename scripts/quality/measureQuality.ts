@@ -1,8 +1,8 @@
+import { type Content, TYPE_IDS, type TypeId } from '../../features/content';
+import { computeDiagnosis, type QuizMode, selectQuestions } from '../../features/diagnosis';
 import { computeMean, computeMedian } from '../statistics';
 import { createAnswerSimulator } from './answerSimulator';
 import { countCharacters } from './countCharacters';
-import { type Content, TYPE_IDS, type TypeId } from '../../features/content';
-import { computeDiagnosis, type QuizMode, selectQuestions } from '../../features/diagnosis';
 
 interface SimulationOptions {
   seed: number;

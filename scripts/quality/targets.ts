@@ -1,5 +1,5 @@
-import type { QualityMetrics } from './measureQuality';
 import type { QuizMode } from '../../features/diagnosis';
+import type { QualityMetrics } from './measureQuality';
 
 export interface Target {
   metricName: keyof QualityMetrics;

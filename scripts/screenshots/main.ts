@@ -2,10 +2,10 @@
 import { chromium, type Page } from '@playwright/test';
 import pLimit from 'p-limit';
 
-import { openScene, VIEWPORTS } from './scene';
-import { QUESTION_SCENES, SCENES, TYPE_SCENES } from './scenes';
 import { getLaunchOptions } from '../browser/launchOptions';
 import { startStaticServer } from '../browser/staticServer';
+import { openScene, VIEWPORTS } from './scene';
+import { QUESTION_SCENES, SCENES, TYPE_SCENES } from './scenes';
 
 const ANIMATION_TIMEOUT_MS = 500;
 const MAX_FULL_HEIGHT = 4000;

@@ -1,7 +1,6 @@
 /** Every screen and state. The screenshots and the accessibility tests both run these lists. */
 import type { Page } from '@playwright/test';
 
-import type { Scene } from './scene';
 import { buildRecord, buildRecords, buildSession, shippedContent } from '../../dev/sampleRecords';
 import { selectQuestions } from '../../features/diagnosis';
 import { ABOUT_TEXT } from '../../lib/text/about';
@@ -14,6 +13,7 @@ import { QUIZ_TEXT } from '../../lib/text/quiz';
 import { RECOVERY_TEXT } from '../../lib/text/recovery';
 import { RESULT_TEXT } from '../../lib/text/result';
 import { getButton, openTab, resumeQuiz, startQuiz, swipeRowWithMouse } from '../browser/appDriver';
+import type { Scene } from './scene';
 
 const questions = selectQuestions(shippedContent.questions, 'thorough');
 const tagQuestionIndex = questions.findIndex(({ kind }) => kind === 'tags');

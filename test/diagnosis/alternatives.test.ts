@@ -1,8 +1,8 @@
 import { expect, test } from '@jest/globals';
 
-import { createContent, createQualification, createSuggestionMaps } from './contentFactories';
 import type { Content, Qualification } from '../../features/content';
 import { listAlternatives } from '../../features/diagnosis';
+import { createContent, createQualification, createSuggestionMaps } from './contentFactories';
 
 function listCatAlternativeIds(content: Content, excludedIds: string[] = []): string[] {
   return listAlternatives(content, 'cat', excludedIds).map(({ id }) => id);

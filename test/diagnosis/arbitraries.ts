@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 
-import { createContent, createQualification, createQuestion } from './contentFactories';
-import { listLegalAnswers } from './listLegalAnswers';
 import { type Question, TYPE_IDS } from '../../features/content';
 import { QUIZ_MODES, selectQuestions } from '../../features/diagnosis';
+import { createContent, createQualification, createQuestion } from './contentFactories';
+import { listLegalAnswers } from './listLegalAnswers';
 
 /** Few ids, so that the suggestion lists overlap in most runs. */
 const QUALIFICATION_IDS = ['first', 'second', 'third', 'fourth'];

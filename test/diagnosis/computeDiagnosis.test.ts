@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 
-import { createAnswer, createContent, createQuestion, createScores } from './contentFactories';
 import { computeDiagnosis } from '../../features/diagnosis';
+import { createAnswer, createContent, createQuestion, createScores } from './contentFactories';
 
 const content = createContent({
   questions: [

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 
-import { createAnswer, createQuestion, createScores } from './contentFactories';
 import { computeFitPercent, computeScores } from '../../features/diagnosis';
+import { createAnswer, createQuestion, createScores } from './contentFactories';
 
 test('tags (2, 2, 2) then (2, 2, 3) out of 6 points are 73%', () => {
   const optionWeights = [{ cat: 2 }, { cat: 2 }, { cat: 2 }, { cat: 3 }];

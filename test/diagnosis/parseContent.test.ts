@@ -1,7 +1,7 @@
 import { describe, expect, test } from '@jest/globals';
 
-import { createContent, createQualification, createQuestion } from './contentFactories';
 import { type Content, parseContent } from '../../features/content';
+import { createContent, createQualification, createQuestion } from './contentFactories';
 
 const validContent = createContent();
 const question = createQuestion('tags', [{ cat: 3 }, { dog: 3 }]);

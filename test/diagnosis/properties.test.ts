@@ -1,9 +1,6 @@
 import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 
-import { questionsArbitrary, quizArbitrary, typeIdArbitrary } from './arbitraries';
-import { createScores } from './contentFactories';
-import { listLegalAnswers } from './listLegalAnswers';
 import type { Question, TypeId } from '../../features/content';
 import {
   computeDiagnosis,
@@ -11,6 +8,9 @@ import {
   computeScores,
   upsertAnswer,
 } from '../../features/diagnosis';
+import { questionsArbitrary, quizArbitrary, typeIdArbitrary } from './arbitraries';
+import { createScores } from './contentFactories';
+import { listLegalAnswers } from './listLegalAnswers';
 
 function computeBruteForceMaximum(questions: readonly Question[], typeId: TypeId): number {
   let maxScore = 0;

@@ -1,6 +1,5 @@
 import { describe, expect, test } from '@jest/globals';
 
-import { createAnswer, createQuestion } from './contentFactories';
 import {
   getAnsweredOptionIds,
   getSelectionLimit,
@@ -8,6 +7,7 @@ import {
   selectQuestions,
   upsertAnswer,
 } from '../../features/diagnosis';
+import { createAnswer, createQuestion } from './contentFactories';
 
 const binaryQuestion = createQuestion('binary', [{}, {}], { kind: 'binary' });
 const tagQuestion = createQuestion('tags', [{}, {}, {}, {}]);

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 
-import { createAnimalTypes, createAnswer, createQuestion, createScores } from './contentFactories';
 import { computeScores, rankTypes } from '../../features/diagnosis';
+import { createAnimalTypes, createAnswer, createQuestion, createScores } from './contentFactories';
 
 const types = createAnimalTypes();
 

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 
-import { createAnswer, createQuestion } from './contentFactories';
 import { selectReasons } from '../../features/diagnosis/reasons';
+import { createAnswer, createQuestion } from './contentFactories';
 
 /** Answers one question per entry with an option of that weight, and lists the reasons' texts. */
 function listReasonTexts(weightByQuestionText: Record<string, number>): string[] {

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 
-import { createAnswer, createQuestion, createScores } from './contentFactories';
 import { computeScores } from '../../features/diagnosis';
+import { createAnswer, createQuestion, createScores } from './contentFactories';
 
 test('sums the weights of the selected options in hundredths', () => {
   const questions = [

@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 
-import { createContent, createSubtype } from './contentFactories';
 import { selectSubtype } from '../../features/diagnosis/subtype';
+import { createContent, createSubtype } from './contentFactories';
 
 test('selects the subtype whose primary is the main type and secondary is the second', () => {
   expect(selectSubtype(createContent(), 'cat', 'owl').id).toBe('cat-owl');

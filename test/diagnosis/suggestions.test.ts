@@ -1,7 +1,7 @@
 import { expect, test } from '@jest/globals';
 
-import { createContent, createSuggestionMaps } from './contentFactories';
 import { selectSuggestions } from '../../features/diagnosis/suggestions';
+import { createContent, createSuggestionMaps } from './contentFactories';
 
 /** Selects suggestions with cat as the main type and owl as the second. */
 function selectCatOwlSuggestions(overrides?: Parameters<typeof createSuggestionMaps>[0]) {

@@ -1,8 +1,8 @@
 import { expect, test } from '@jest/globals';
 
-import { createContent, createSuggestionMaps } from './contentFactories';
 import type { Question } from '../../features/content';
 import { validateContent } from '../../features/diagnosis';
+import { createContent, createSuggestionMaps } from './contentFactories';
 
 const validContent = createContent();
 

@@ -5,11 +5,11 @@ import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from '@jest/globals';
 import { AndroidConfig, IOSConfig, XML } from 'expo/config-plugins';
 
+import { listLinkedPackages } from '../../scripts/assets/linkedPackages';
+import { listFiles } from '../../scripts/assets/projectFiles';
 import { listLibraryManifests, mergePermissions } from './androidPermissions';
 import { readApiReasons, readPropertyList } from './iosPropertyLists';
 import { runPrebuild } from './prebuild';
-import { listLinkedPackages } from '../../scripts/assets/linkedPackages';
-import { listFiles } from '../../scripts/assets/projectFiles';
 
 const APP_NAME = 'しかくどうぶつ';
 

@@ -1,9 +1,9 @@
-import { answerQuestion, launchStores } from './launchStores';
-import { buildEntries } from './storedEntries';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { buildRecord, buildSession, shippedContent } from '../../dev/sampleRecords';
 import { selectQuestions } from '../../features/diagnosis';
 import { createResult } from '../../features/records';
+import { answerQuestion, launchStores } from './launchStores';
+import { buildEntries } from './storedEntries';
 
 const { questions, qualifications, subtypes, types } = shippedContent;
 

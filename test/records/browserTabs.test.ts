@@ -1,5 +1,5 @@
-import { answerQuestions, launchStores } from './launchStores';
 import { createMemoryStorage } from '../../dev/memoryStorage';
+import { answerQuestions, launchStores } from './launchStores';
 
 let firstTab, secondTab;
 

@@ -1,8 +1,8 @@
-import { launchStores } from './launchStores';
-import { buildEntries } from './storedEntries';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { buildRecords, buildSession } from '../../dev/sampleRecords';
 import { HISTORY_PAGE_SIZE } from '../../features/history/historyStore';
+import { launchStores } from './launchStores';
+import { buildEntries } from './storedEntries';
 
 const RESULT_COUNT = 1000;
 const ANDROID_MAX_VALUE_BYTES = 2 * 1024 * 1024;

@@ -1,10 +1,10 @@
+import { createFaultyStorage } from '../../dev/faultyStorage';
+import { createMemoryStorage } from '../../dev/memoryStorage';
+import { createRepository } from '../../features/records';
 import { FAULT_SCENARIOS } from './faultScenarios';
 import { openIosStorage } from './iosStorage';
 import { launchStores } from './launchStores';
 import { buildEntries } from './storedEntries';
-import { createFaultyStorage } from '../../dev/faultyStorage';
-import { createMemoryStorage } from '../../dev/memoryStorage';
-import { createRepository } from '../../features/records';
 
 // After a kill no later call reaches the disk, which is a failure that never ends.
 const KILLS = [

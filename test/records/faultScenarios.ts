@@ -1,5 +1,5 @@
-import { answerQuestion } from './launchStores';
 import { buildRecord, buildRecords, buildSession } from '../../dev/sampleRecords';
+import { answerQuestion } from './launchStores';
 
 const pastRecords = buildRecords(2);
 const [newerResult, olderResult] = pastRecords.map(({ result }) => result);

@@ -1,8 +1,8 @@
-import { answerQuestion, launchStores } from './launchStores';
-import { buildEntries } from './storedEntries';
 import { createFaultyStorage } from '../../dev/faultyStorage';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { buildRecords, buildSession } from '../../dev/sampleRecords';
+import { answerQuestion, launchStores } from './launchStores';
+import { buildEntries } from './storedEntries';
 
 const records = buildRecords(3, 'thorough');
 const results = records.map(({ result }) => result);

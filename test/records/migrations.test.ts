@@ -1,9 +1,9 @@
-import { buildEntries } from './storedEntries';
 import { createFaultyStorage } from '../../dev/faultyStorage';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { buildRecord, buildSession } from '../../dev/sampleRecords';
 import { createRepository } from '../../features/records';
 import { SCHEMA_VERSION_KEY } from '../../features/records/storageKeys';
+import { buildEntries } from './storedEntries';
 
 const record = buildRecord();
 const rejectMigration = () => Promise.reject(new Error('Injected migration failure'));

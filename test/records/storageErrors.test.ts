@@ -1,4 +1,3 @@
-import { buildEntries } from './storedEntries';
 import { createFaultyStorage } from '../../dev/faultyStorage';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { buildRecord, buildRecords, buildSession } from '../../dev/sampleRecords';
@@ -8,6 +7,7 @@ import {
   SCHEMA_VERSION_KEY,
   SESSIONS_KEY,
 } from '../../features/records/storageKeys';
+import { buildEntries } from './storedEntries';
 
 const records = buildRecords(3);
 const [newest, middle, oldest] = records;

@@ -1,7 +1,7 @@
-import { launchStores } from './launchStores';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { createRepository } from '../../features/records';
 import formatOneEntries from '../fixtures/storage-format-1.json';
+import { launchStores } from './launchStores';
 
 // The fixture is what installed apps hold. If a test here fails, add a migration: never edit it.
 

@@ -1,8 +1,8 @@
-import { buildEntries } from './storedEntries';
 import { createMemoryStorage } from '../../dev/memoryStorage';
 import { buildRecord, buildSession } from '../../dev/sampleRecords';
 import { createRepository } from '../../features/records';
 import { buildResultKey, SESSIONS_KEY } from '../../features/records/storageKeys';
+import { buildEntries } from './storedEntries';
 
 const record = buildRecord({ index: 0 });
 /** What a kill between the two writes of `saveResult` leaves in the `sessions` key. */

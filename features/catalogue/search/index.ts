@@ -1,5 +1,5 @@
-import { buildSearchIndex, type SearchIndex, searchIndex } from './searchIndex';
 import type { Category, Qualification } from '../../content';
+import { buildSearchIndex, type SearchIndex, searchIndex } from './searchIndex';
 
 export interface CatalogueFilter {
   query: string;

@@ -1,6 +1,6 @@
+import type { Qualification } from '../../content';
 import { extractLatinWords, normalizeText, toPhoneticKey } from './normalizeText';
 import { listKanaCandidates } from './romaji';
-import type { Qualification } from '../../content';
 
 interface IndexEntry {
   qualification: Qualification;
