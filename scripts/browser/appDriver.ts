@@ -1,5 +1,5 @@
 /** Operates the web build as a user does. Shared by the browser tests, screenshots and benchmark. */
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { shippedContent } from '../../dev/sampleRecords';
 import {
@@ -14,6 +14,7 @@ import { HOME_TEXT } from '../../lib/text/home';
 import { QUIZ_TEXT } from '../../lib/text/quiz';
 
 const SWIPE_DISTANCE = 110;
+const SWIPE_STEP_COUNT = 10;
 
 /** A string `name` must equal the accessible name. */
 export function getButton(page: Page, name: string | RegExp) {
@@ -61,13 +62,49 @@ export function getHistoryRows(page: Page) {
   return getButton(page, new RegExp(`(${quick}|${thorough})$`));
 }
 
+export function getRowDeleteButtons(page: Page) {
+  return getButton(page, new RegExp(`を${HISTORY_TEXT.delete}$`));
+}
+
+/** Moves the mouse to the centre of `target`, once nothing covers it, and returns that point. */
+export async function hoverCenter(target: Locator) {
+  await target.hover();
+  return target.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
+}
+
+/** A row is first painted without its swipe gesture, then mounted again with it. */
+export async function waitForSwipeableRow(page: Page, rowIndex: number) {
+  const swipeButtons = page.getByLabel(HISTORY_TEXT.delete, { exact: true });
+  await swipeButtons.nth(rowIndex).waitFor({ state: 'attached' });
+}
+
 export async function swipeRowWithMouse(page: Page, rowIndex: number) {
-  const row = getHistoryRows(page).nth(rowIndex);
-  await row.hover();
-  const { left, right, top, bottom } = await row.evaluate((element) =>
-    element.getBoundingClientRect(),
-  );
+  await waitForSwipeableRow(page, rowIndex);
+  const { x, y } = await hoverCenter(getHistoryRows(page).nth(rowIndex));
   await page.mouse.down();
-  await page.mouse.move((left + right) / 2 - SWIPE_DISTANCE, (top + bottom) / 2, { steps: 10 });
+  await page.mouse.move(x - SWIPE_DISTANCE, y, { steps: SWIPE_STEP_COUNT });
   await page.mouse.up();
+}
+
+export async function swipeRowWithTouch(page: Page, rowIndex: number) {
+  await waitForSwipeableRow(page, rowIndex);
+  const { x, y } = await hoverCenter(getHistoryRows(page).nth(rowIndex));
+  const client = await page.context().newCDPSession(page);
+  await client.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }] });
+  for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
+    const touchPoints = [{ x: x - (SWIPE_DISTANCE * step) / SWIPE_STEP_COUNT, y }];
+    await client.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+  }
+  await client.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+/** Waits until the press lock's overlay, an empty element that fills the viewport, is gone. */
+export async function waitForPressUnlock(page: Page) {
+  await page.waitForFunction(() => {
+    const topElement = document.elementFromPoint(innerWidth / 2, innerHeight / 2);
+    return topElement && (topElement.hasChildNodes() || topElement.clientHeight < innerHeight);
+  });
 }
