@@ -3,13 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
+import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { WrapRow } from '../../components/WrapRow';
 import { formatDateTime } from '../../lib/formats';
 import { useStackNavigation } from '../../lib/routes';
 import { HISTORY_TEXT } from '../../lib/text/history';
-import { MODE_TONES, SPACING } from '../../lib/theme';
+import { CARD_STYLE, MODE_TONES, SPACING } from '../../lib/theme';
 import { AnimalPortrait } from '../animals';
 import type { Result } from '../records';
 import { SwipeToDelete } from './SwipeToDelete';
@@ -24,32 +25,37 @@ export const HistoryRow = memo(function HistoryRow({ result, onDelete }: Props) 
   const { id, typeId, mode, createdAt, snapshot } = result;
   const dateTime = formatDateTime(createdAt);
 
+  const row = (
+    <View style={styles.row}>
+      <Touchable
+        onPress={() => navigation.navigate('Result', { resultId: id })}
+        style={styles.summary}
+      >
+        <AnimalPortrait typeId={typeId} size={56} />
+        <View style={styles.details}>
+          <AppText isBold>{snapshot.typeName}</AppText>
+          <WrapRow>
+            <AppText size="xs" color="muted">
+              {dateTime}
+            </AppText>
+            <Badge tone={MODE_TONES[mode]} label={HISTORY_TEXT.modeBadges[mode]} />
+          </WrapRow>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="trash-outline"
+        label={HISTORY_TEXT.formatDeleteLabel(dateTime, snapshot.typeName)}
+        isFlat
+        onPress={() => onDelete(result)}
+      />
+    </View>
+  );
+
+  // Evaluating gesture-handler and Reanimated takes longer than painting the rows.
   return (
-    <SwipeToDelete onDelete={() => onDelete(result)}>
-      <View style={styles.row}>
-        <Touchable
-          onPress={() => navigation.navigate('Result', { resultId: id })}
-          style={styles.summary}
-        >
-          <AnimalPortrait typeId={typeId} size={56} />
-          <View style={styles.details}>
-            <AppText isBold>{snapshot.typeName}</AppText>
-            <WrapRow>
-              <AppText size="xs" color="muted">
-                {dateTime}
-              </AppText>
-              <Badge tone={MODE_TONES[mode]} label={HISTORY_TEXT.modeBadges[mode]} />
-            </WrapRow>
-          </View>
-        </Touchable>
-        <IconButton
-          icon="trash-outline"
-          label={HISTORY_TEXT.formatDeleteLabel(dateTime, snapshot.typeName)}
-          isFlat
-          onPress={() => onDelete(result)}
-        />
-      </View>
-    </SwipeToDelete>
+    <Deferred placeholder={<View style={CARD_STYLE}>{row}</View>}>
+      <SwipeToDelete onDelete={() => onDelete(result)}>{row}</SwipeToDelete>
+    </Deferred>
   );
 });
 
