@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -21,7 +22,7 @@ export function App({ services }: Props) {
   return (
     <InterfaceProviders>
       <StatusBar style="dark" />
-      <ErrorBoundary FallbackComponent={RenderErrorView}>
+      <ErrorBoundary FallbackComponent={RenderErrorView} onError={() => hideSplashScreen()}>
         <ContentProvider value={content}>
           <RepositoryProvider value={services.repository}>
             <SharingProvider value={services.sharing}>

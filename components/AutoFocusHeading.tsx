@@ -6,17 +6,24 @@ interface Props {
   children: ReactNode;
 }
 
+function focusView(view: View) {
+  if (Platform.OS === 'web') {
+    view.focus();
+  } else {
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  }
+}
+
 /** Takes focus on mount, so that a screen reader announces `label` and continues from here. */
 export function AutoFocusHeading({ label, children }: Props) {
   const headingRef = useRef<View>(null);
 
   useEffect(() => {
-    if (!headingRef.current) return;
-    if (Platform.OS === 'web') {
-      headingRef.current.focus();
-    } else {
-      AccessibilityInfo.sendAccessibilityEvent(headingRef.current, 'focus');
-    }
+    // The native view is mounted only after this effect has run.
+    const frameId = requestAnimationFrame(() => {
+      if (headingRef.current) focusView(headingRef.current);
+    });
+    return () => cancelAnimationFrame(frameId);
   }, []);
 
   return (

@@ -1,3 +1,5 @@
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+
 import { Screen } from '../components/Screen';
 import { ScrollColumn } from '../components/ScrollColumn';
 import { TabHeader } from '../components/TabHeader';
@@ -13,7 +15,9 @@ export function CatalogueScreen() {
     <Screen>
       <TabHeader title={COMMON_TEXT.tabs.Catalogue} />
       {content ? (
-        <CatalogueList qualifications={content.qualifications} />
+        <KeyboardAvoidingView behavior="padding" style={styles.list}>
+          <CatalogueList qualifications={content.qualifications} />
+        </KeyboardAvoidingView>
       ) : (
         <ScrollColumn focusable>
           <ContentErrorView />
@@ -22,3 +26,7 @@ export function CatalogueScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+});

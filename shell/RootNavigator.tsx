@@ -44,7 +44,12 @@ export function RootNavigator() {
         screenListeners={{ blur: lockPresses }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Question" getComponent={() => QuestionScreen} />
+        <Stack.Screen
+          name="Question"
+          getComponent={() => QuestionScreen}
+          // On iOS 26 a drag from anywhere goes back, so a slipped tap would leave the question.
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen
           name="Result"
           getComponent={() => ResultScreen}

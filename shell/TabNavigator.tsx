@@ -2,7 +2,7 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
@@ -38,7 +38,8 @@ function getTabOptions(name: keyof TabRoutes): BottomTabNavigationOptions {
 export function TabNavigator() {
   const { hasSideRail, fontScale } = useLayout();
   const insets = useSafeAreaInsets();
-  const labelHeight = TEXT_SIZES.xs.lineHeight * fontScale;
+  // iOS keeps tab labels at one size and enlarges them on a long press.
+  const labelHeight = TEXT_SIZES.xs.lineHeight * (Platform.OS === 'ios' ? 1 : fontScale);
 
   const positionOptions: BottomTabNavigationOptions = hasSideRail
     ? {
@@ -60,7 +61,6 @@ export function TabNavigator() {
         headerShown: false,
         tabBarActiveTintColor: TEXT_COLORS.coral,
         tabBarInactiveTintColor: TEXT_COLORS.muted,
-        tabBarAllowFontScaling: true,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
       }}

@@ -55,7 +55,6 @@ export function CatalogueList({ qualifications }: Props) {
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
       contentContainerStyle={contentStyle}
       ItemSeparatorComponent={ListSeparator}
       ListHeaderComponent={

@@ -44,7 +44,6 @@ export function SortToggle({ selectedOrder, onSelect }: Props) {
 const styles = StyleSheet.create({
   toggle: { ...CARD_STYLE, flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
   option: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,

@@ -37,7 +37,7 @@ function createIntegerSchema(minimum: number, maximum = Number.MAX_SAFE_INTEGER)
 const textSchema = v.pipe(v.string(), v.nonEmpty());
 export const typeIdSchema = v.picklist(TYPE_IDS);
 
-export const animalTypeSchema = v.object({
+const animalTypeSchema = v.object({
   id: typeIdSchema,
   animal: textSchema,
   name: textSchema,
@@ -62,7 +62,7 @@ const optionSchema = v.object({
   weights: v.record(typeIdSchema, createIntegerSchema(0, 3)),
 });
 
-export const questionSchema = v.pipe(
+const questionSchema = v.pipe(
   v.object({
     id: textSchema,
     mode: v.picklist(['quick', 'thorough', 'both']),

@@ -29,7 +29,9 @@ export function FitFigures({ fitPercent, subtypeName }: Props) {
   return (
     <View style={styles.figures}>
       <FiguresCard figures={figures} />
-      <PhraseText phrases={RESULT_TEXT.fitNote} size="xs" color="muted" isCentered />
+      <View accessible>
+        <PhraseText phrases={RESULT_TEXT.fitNote} size="xs" color="muted" isCentered />
+      </View>
     </View>
   );
 }

@@ -36,7 +36,7 @@ export function TypeSummary({ result: { typeId, snapshot } }: Props) {
         {snapshot.description}
       </AppText>
       {snapshot.tiedAnimals.length > 0 && (
-        <View style={styles.tieNote}>
+        <View accessible style={styles.tieNote}>
           <PhraseText
             phrases={RESULT_TEXT.listTiePhrases(snapshot.tiedAnimals)}
             size="sm"

@@ -44,7 +44,12 @@ export const deviceSharing: SharingService = {
 
   deleteTemporaryFile() {
     if (Platform.OS === 'web') return;
-    const file = getTemporaryFile();
-    if (file.exists) file.delete();
+    try {
+      const file = getTemporaryFile();
+      if (file.exists) file.delete();
+    } catch (error) {
+      // The records are already deleted, and the next share or delete replaces this file.
+      console.warn('The temporary share file could not be deleted', error);
+    }
   },
 };
