@@ -76,7 +76,7 @@ for (const device of ['mouse', 'touch']) {
       const questionIndex = questions.findIndex(({ kind }) => kind === 'tags') - 1;
       await resumeQuickQuiz(page, questionIndex);
 
-      await doubleTap(getButton(page, questions[questionIndex].options[0].label), device);
+      await doubleTap(getButton(page, questions[questionIndex].options[1].label), device);
 
       await expectQuestion(page, 'quick', questionIndex + 2);
       await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
