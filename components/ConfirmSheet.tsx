@@ -1,3 +1,5 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,6 +32,11 @@ export function ConfirmSheet({
   onCancel,
 }: Props) {
   const insets = useSafeAreaInsets();
+  // Undefined on the error screen at launch, which is outside the navigator.
+  const navigation = useContext(NavigationContext);
+
+  // The browser's Back changes the screen without calling `onRequestClose`.
+  useEffect(() => navigation?.addListener('blur', onCancel), [navigation, onCancel]);
 
   return (
     <Modal

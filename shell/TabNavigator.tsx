@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 
 import { Icon } from '../components/Icon';
 import { useLayout } from '../lib/layout';
@@ -13,6 +14,9 @@ import { COLORS, FONT_FAMILIES, SPACING, TEXT_COLORS, TEXT_SIZES } from '../lib/
 import { CatalogueScreen } from '../screens/CatalogueScreen';
 import { HistoryScreen } from '../screens/HistoryScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+
+// The default on phones. Without it, a browser keeps inactive tabs in the keyboard's tab order.
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -49,7 +53,11 @@ export function TabNavigator() {
       }
     : {
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT_WITHOUT_LABEL + labelHeight + insets.bottom,
+          // A browser reports a fontScale of 1 at any text size.
+          height:
+            Platform.OS === 'web'
+              ? 'auto'
+              : TAB_BAR_HEIGHT_WITHOUT_LABEL + labelHeight + insets.bottom,
           paddingTop: SPACING.xs,
         },
       };

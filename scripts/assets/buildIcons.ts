@@ -1,4 +1,6 @@
 /** Renders the app icons, the splash image and the favicon to assets/icons. */
+import { readFileSync, writeFileSync } from 'node:fs';
+
 import sharp from 'sharp';
 
 import {
@@ -34,6 +36,13 @@ const IMAGES = [
   { fileName: 'favicon.png', pixelSize: 48, markup: roundCorners(APP_ICON) },
 ];
 
+/** Chromium can request a linked favicon again when the URL changes. */
+function inlineFavicon(): void {
+  const htmlPath = resolveProjectPath('public/index.html');
+  const base64 = readFileSync(resolveProjectPath('assets/icons/favicon.png'), 'base64');
+  writeFileSync(htmlPath, readFileSync(htmlPath, 'utf8').replace(/(?<=;base64,)[^"]*/, base64));
+}
+
 async function buildIcons(): Promise<void> {
   for (const { fileName, pixelSize, markup, isOpaque = false } of IMAGES) {
     const { size } = await sharp(Buffer.from(createSvg(markup, pixelSize)))
@@ -42,6 +51,7 @@ async function buildIcons(): Promise<void> {
       .toFile(resolveProjectPath('assets/icons', fileName));
     console.log(`${fileName}: ${size} bytes`);
   }
+  inlineFavicon();
 }
 
 void buildIcons();
