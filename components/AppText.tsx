@@ -32,7 +32,7 @@ export function AppText({
         sizeStyles[size],
         isBold ? styles.bold : styles.medium,
         isCentered && styles.centered,
-        { color: TEXT_COLORS[color] },
+        colorStyles[color],
         style,
       ]}
     />
@@ -40,6 +40,10 @@ export function AppText({
 }
 
 const sizeStyles = StyleSheet.create(TEXT_SIZES);
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(TEXT_COLORS).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   medium: { fontFamily: FONT_FAMILIES.medium, flexShrink: 1 },

@@ -1,8 +1,16 @@
 import { memo } from 'react';
-import { SvgXml } from 'react-native-svg';
+import { type JsxAST, parse, SvgAst } from 'react-native-svg';
 
 import drawings from '../../assets/animals.json';
 import type { TypeId } from '../content';
+
+const parsedDrawings: Partial<Record<TypeId, JsxAST | null>> = {};
+
+/** Parses each drawing once, on first use. */
+function getParsedDrawing(typeId: TypeId) {
+  parsedDrawings[typeId] ??= parse(drawings[typeId]);
+  return parsedDrawings[typeId];
+}
 
 interface Props {
   typeId: TypeId;
@@ -10,5 +18,5 @@ interface Props {
 }
 
 export const AnimalDrawing = memo(function AnimalDrawing({ typeId, size }: Props) {
-  return <SvgXml xml={drawings[typeId]} width={size} height={size} />;
+  return <SvgAst ast={getParsedDrawing(typeId)} override={{ width: size, height: size }} />;
 });

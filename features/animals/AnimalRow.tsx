@@ -1,5 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Deferred } from '../../components/Deferred';
+import { Entrance } from '../../components/Entrance';
 import { SPACING } from '../../lib/theme';
 import { AnimalPortrait } from './AnimalPortrait';
 
@@ -20,15 +22,19 @@ export function AnimalRow() {
   const centerTileSize = Math.min(width * CENTER_TILE_WIDTH_RATIO, MAX_CENTER_TILE_SIZE);
 
   return (
-    <View style={styles.row}>
-      {TILES.map(({ typeId, sizeRatio, rotate }) => (
-        <AnimalPortrait
-          key={typeId}
-          typeId={typeId}
-          size={Math.round(centerTileSize * sizeRatio)}
-          style={{ transform: [{ rotate }] }}
-        />
-      ))}
+    <View style={{ height: centerTileSize }}>
+      <Deferred>
+        <Entrance effect="zoom" style={styles.row}>
+          {TILES.map(({ typeId, sizeRatio, rotate }) => (
+            <AnimalPortrait
+              key={typeId}
+              typeId={typeId}
+              size={Math.round(centerTileSize * sizeRatio)}
+              style={{ transform: [{ rotate }] }}
+            />
+          ))}
+        </Entrance>
+      </Deferred>
     </View>
   );
 }

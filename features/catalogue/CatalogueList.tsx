@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet, type TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -17,6 +17,8 @@ import { createCatalogueSearch } from './search';
 import { SearchField } from './SearchField';
 import { type SortOrder, SortToggle } from './SortToggle';
 
+const FIRST_SCREEN_CARD_COUNT = 6;
+
 interface Props {
   qualifications: readonly Qualification[];
 }
@@ -33,7 +35,12 @@ export function CatalogueList({ qualifications }: Props) {
   const contentStyle = useScrollContentStyle();
 
   const searchCatalogue = useMemo(() => createCatalogueSearch(qualifications), [qualifications]);
-  const matches = searchCatalogue({ query, category, sortOrder });
+  const matches = useMemo(
+    () => searchCatalogue({ query, category, sortOrder }),
+    [searchCatalogue, query, category, sortOrder],
+  );
+  // A new filter renders one screen of cards at once, and the rest in an interruptible pass.
+  const isFirstPass = useDeferredValue(matches) !== matches;
   const countText = CATALOGUE_TEXT.formatCount(matches.length);
 
   function clearQuery() {
@@ -48,10 +55,10 @@ export function CatalogueList({ qualifications }: Props) {
 
   return (
     <FlatList
-      data={matches}
+      data={isFirstPass ? matches.slice(0, FIRST_SCREEN_CARD_COUNT) : matches}
       renderItem={renderCard}
-      initialNumToRender={6}
-      maxToRenderPerBatch={6}
+      initialNumToRender={FIRST_SCREEN_CARD_COUNT}
+      maxToRenderPerBatch={FIRST_SCREEN_CARD_COUNT}
       windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
 import { AppText } from '../../components/AppText';
+import { Deferred } from '../../components/Deferred';
 import { Heading } from '../../components/Heading';
 import { SectionCard } from '../../components/SectionCard';
 import { QUALIFICATION_TEXT } from '../../lib/text/qualification';
@@ -39,21 +40,23 @@ export function QualificationDetail({ content, qualification }: Props) {
       <SectionCard title={QUALIFICATION_TEXT.firstStepTitle} icon="footsteps" tone="teal">
         <AppText>{qualification.firstStep}</AppText>
       </SectionCard>
-      {steppingStone && (
-        <>
-          <Heading>{QUALIFICATION_TEXT.steppingStoneTitle}</Heading>
-          <QualificationCard qualification={steppingStone} />
-        </>
-      )}
-      <SectionCard title={QUALIFICATION_TEXT.matchingTypesTitle}>
-        {listMatchingTypes(content, qualification.id).map((animalType) => (
-          <AnimalTypeLabel key={animalType.id} animalType={animalType} />
-        ))}
-      </SectionCard>
-      <QualificationProfile qualification={qualification} />
-      <AppText size="xs" color="muted">
-        {QUALIFICATION_TEXT.methodNote}
-      </AppText>
+      <Deferred>
+        {steppingStone && (
+          <>
+            <Heading>{QUALIFICATION_TEXT.steppingStoneTitle}</Heading>
+            <QualificationCard qualification={steppingStone} />
+          </>
+        )}
+        <SectionCard title={QUALIFICATION_TEXT.matchingTypesTitle}>
+          {listMatchingTypes(content, qualification.id).map((animalType) => (
+            <AnimalTypeLabel key={animalType.id} animalType={animalType} />
+          ))}
+        </SectionCard>
+        <QualificationProfile qualification={qualification} />
+        <AppText size="xs" color="muted">
+          {QUALIFICATION_TEXT.methodNote}
+        </AppText>
+      </Deferred>
     </>
   );
 }

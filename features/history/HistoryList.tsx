@@ -1,15 +1,18 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 
 import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { ListSeparator } from '../../components/ListSeparator';
-import { useScrollContentStyle } from '../../components/useScrollContentStyle';
+import { Deferred } from '../../components/Deferred';
+import { ScrollColumn } from '../../components/ScrollColumn';
 import { formatDateTime } from '../../lib/formats';
 import { HISTORY_TEXT } from '../../lib/text/history';
+import { CARD_STYLE } from '../../lib/theme';
 import type { Result } from '../records';
 import { useHistory } from './historyContext';
 import { HistoryRow } from './HistoryRow';
+import { SwipeableRows } from './SwipeableRows';
+
+const FIRST_SCREEN_ROW_COUNT = 8;
 
 interface Props {
   results: Result[];
@@ -18,26 +21,33 @@ interface Props {
 export function HistoryList({ results }: Props) {
   const { loadNextPage, deleteResult } = useHistory();
   const [resultToDelete, setResultToDelete] = useState<Result | null>(null);
-  const contentStyle = useScrollContentStyle();
 
   function confirmDelete(resultId: string) {
     setResultToDelete(null);
     void deleteResult(resultId);
   }
 
-  // The gesture root is here, not in App, to keep gesture-handler and Reanimated out of start-up.
+  // Evaluating the swipe libraries takes longer than painting the rows, so plain rows come first.
+  const plainRows = (
+    <ScrollColumn>
+      {results.slice(0, FIRST_SCREEN_ROW_COUNT).map((result) => (
+        <View key={result.id} style={CARD_STYLE}>
+          <HistoryRow result={result} onDelete={setResultToDelete} />
+        </View>
+      ))}
+    </ScrollColumn>
+  );
+
   return (
-    <GestureHandlerRootView>
-      <FlatList
-        data={results}
-        renderItem={({ item }) => <HistoryRow result={item} onDelete={setResultToDelete} />}
-        initialNumToRender={8}
-        maxToRenderPerBatch={4}
-        windowSize={5}
-        onEndReached={() => loadNextPage()}
-        ItemSeparatorComponent={ListSeparator}
-        contentContainerStyle={contentStyle}
-      />
+    <>
+      <Deferred placeholder={plainRows}>
+        <SwipeableRows
+          results={results}
+          initialRowCount={FIRST_SCREEN_ROW_COUNT}
+          onDelete={setResultToDelete}
+          onEndReached={loadNextPage}
+        />
+      </Deferred>
       {resultToDelete && (
         <ConfirmSheet
           title={HISTORY_TEXT.deleteTitle}
@@ -50,6 +60,6 @@ export function HistoryList({ results }: Props) {
           onCancel={() => setResultToDelete(null)}
         />
       )}
-    </GestureHandlerRootView>
+    </>
   );
 }

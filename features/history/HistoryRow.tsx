@@ -1,31 +1,28 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
-import { Deferred } from '../../components/Deferred';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { WrapRow } from '../../components/WrapRow';
 import { formatDateTime } from '../../lib/formats';
 import { useStackNavigation } from '../../lib/routes';
 import { HISTORY_TEXT } from '../../lib/text/history';
-import { CARD_STYLE, MODE_TONES, SPACING } from '../../lib/theme';
+import { MODE_TONES, SPACING } from '../../lib/theme';
 import { AnimalPortrait } from '../animals';
 import type { Result } from '../records';
-import { SwipeToDelete } from './SwipeToDelete';
 
-interface Props {
+export interface HistoryRowProps {
   result: Result;
   onDelete(result: Result): void;
 }
 
-export const HistoryRow = memo(function HistoryRow({ result, onDelete }: Props) {
+export function HistoryRow({ result, onDelete }: HistoryRowProps) {
   const navigation = useStackNavigation();
   const { id, typeId, mode, createdAt, snapshot } = result;
   const dateTime = formatDateTime(createdAt);
 
-  const row = (
+  return (
     <View style={styles.row}>
       <Touchable
         onPress={() => navigation.navigate('Result', { resultId: id })}
@@ -50,14 +47,7 @@ export const HistoryRow = memo(function HistoryRow({ result, onDelete }: Props) 
       />
     </View>
   );
-
-  // Evaluating gesture-handler and Reanimated takes longer than painting the rows.
-  return (
-    <Deferred placeholder={<View style={CARD_STYLE}>{row}</View>}>
-      <SwipeToDelete onDelete={() => onDelete(result)}>{row}</SwipeToDelete>
-    </Deferred>
-  );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.xs },
