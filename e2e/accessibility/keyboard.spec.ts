@@ -6,6 +6,7 @@ import { HISTORY_TEXT } from '../../lib/text/history';
 import { QUIZ_TEXT } from '../../lib/text/quiz';
 import {
   getButton,
+  getTab,
   getRowDeleteButtons,
   getTag,
   openTab,
@@ -44,7 +45,7 @@ test('a whole quiz works by keyboard', async ({ page }) => {
 test('the catalogue works by keyboard', async ({ page }) => {
   await page.goto('/');
 
-  await activateWithKeyboard(page.getByRole('tab', { name: COMMON_TEXT.tabs.Catalogue }));
+  await activateWithKeyboard(getTab(page, 'Catalogue'));
   await tabTo(page.getByRole('searchbox'));
   await page.keyboard.type('日商簿記');
   await activateWithKeyboard(getRadio(page, CATALOGUE_TEXT.categories.finance), 'Space');
@@ -59,7 +60,7 @@ test('the catalogue works by keyboard', async ({ page }) => {
 test('deleting a result works by keyboard', async ({ page }) => {
   await openWithStorage(page, '/', { records: [thoroughRecord, quickRecord] });
 
-  await activateWithKeyboard(page.getByRole('tab', { name: COMMON_TEXT.tabs.History }));
+  await activateWithKeyboard(getTab(page, 'History'));
   await waitForSwipeableRow(page, 0);
   await activateWithKeyboard(getRowDeleteButtons(page).first());
   await activateWithKeyboard(getButton(page, HISTORY_TEXT.confirmDelete));

@@ -25,12 +25,20 @@ export function getTag(page: Page, label: string) {
   return page.getByRole('checkbox', { name: label, exact: true });
 }
 
+export function getTab(page: Page, tabName: keyof typeof COMMON_TEXT.tabs) {
+  return page.getByRole('tab', { name: COMMON_TEXT.tabs[tabName] });
+}
+
+export function getModeCard(page: Page, mode: QuizMode) {
+  return getButton(page, new RegExp(`問 ?${COMMON_TEXT.modeNames[mode]}`));
+}
+
 export async function openTab(page: Page, tabName: keyof typeof COMMON_TEXT.tabs) {
-  await page.getByRole('tab', { name: COMMON_TEXT.tabs[tabName] }).click();
+  await getTab(page, tabName).click();
 }
 
 export async function startQuiz(page: Page, mode: QuizMode) {
-  await getButton(page, new RegExp(`問 ?${COMMON_TEXT.modeNames[mode]}`)).click();
+  await getModeCard(page, mode).click();
 }
 
 /** Gives `answers` in the order that `mode` asks them, starting at the question on screen. */
