@@ -105,6 +105,15 @@ describe('text', () => {
     ).toEqual([]);
   });
 
+  test('an open exam that requires finished schooling has an age limit', () => {
+    expect(
+      listInvalidIds(
+        ({ entry, minimumAge, entryCondition }) =>
+          entry !== 'open' || minimumAge !== null || !/卒業|義務教育/.test(entryCondition),
+      ),
+    ).toEqual([]);
+  });
+
   test('a required course is stated in the entry condition', () => {
     expect(
       listInvalidIds(
