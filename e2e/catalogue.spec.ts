@@ -114,12 +114,17 @@ test('the filters survive opening a detail', async ({ page }) => {
   await expect(getQualificationCards(page)).toHaveText([/日商簿記2級/, /日商簿記3級/]);
 });
 
-test('the scroll position survives opening a detail', async ({ page }) => {
+async function scrollToDistantCard(page) {
   const searchCatalogue = createCatalogueSearch(qualifications);
   const { name } = searchCatalogue({ query: '', category: null, sortOrder: 'easiestFirst' })[40];
   const card = getCard(page, name);
   await scrollToListItem(card);
   await card.hover();
+  return { card, name };
+}
+
+test('the scroll position survives opening a detail', async ({ page }) => {
+  const { card, name } = await scrollToDistantCard(page);
   const expectedBox = await card.boundingBox();
 
   await card.click();
@@ -129,4 +134,20 @@ test('the scroll position survives opening a detail', async ({ page }) => {
 
   await expect(card).toBeInViewport();
   expect(await card.boundingBox()).toEqual(expectedBox);
+});
+
+test('the list is not blank after a detail was opened during a scroll', async ({ page }) => {
+  const { card } = await scrollToDistantCard(page);
+
+  await card.evaluate((element) => {
+    document.addEventListener('scroll', () => setTimeout(() => element.click()), {
+      capture: true,
+      once: true,
+    });
+    element.scrollIntoView({ block: 'start' });
+  });
+  await getButton(page, COMMON_TEXT.back).click();
+  await waitForPressUnlock(page);
+
+  await expect(card).toBeInViewport();
 });

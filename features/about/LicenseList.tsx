@@ -1,10 +1,9 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import licenses from '../../assets/licenses.json';
 import { AppText } from '../../components/AppText';
+import { CardList } from '../../components/CardList';
 import { Heading } from '../../components/Heading';
-import { ListSeparator } from '../../components/ListSeparator';
-import { useScrollContentStyle } from '../../components/useScrollContentStyle';
 import { ABOUT_TEXT } from '../../lib/text/about';
 import { CARD_STYLE, SPACING } from '../../lib/theme';
 
@@ -21,9 +20,8 @@ const ENTRIES = [
 ];
 
 export function LicenseList() {
-  const contentStyle = useScrollContentStyle();
   return (
-    <FlatList
+    <CardList
       data={ENTRIES}
       renderItem={({ item: { title, body } }) => (
         <View style={styles.entry}>
@@ -34,8 +32,6 @@ export function LicenseList() {
         </View>
       )}
       tabIndex={0}
-      contentContainerStyle={contentStyle}
-      ItemSeparatorComponent={ListSeparator}
       ListHeaderComponent={<AppText size="sm">{ABOUT_TEXT.licensesIntroduction}</AppText>}
       ListHeaderComponentStyle={styles.introduction}
     />

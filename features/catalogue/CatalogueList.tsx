@@ -1,11 +1,10 @@
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
-import { FlatList, type ListRenderItemInfo, StyleSheet, type TextInput, View } from 'react-native';
+import { type ListRenderItemInfo, StyleSheet, type TextInput, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ListSeparator } from '../../components/ListSeparator';
+import { CardList } from '../../components/CardList';
 import { LiveRegion } from '../../components/LiveRegion';
-import { useScrollContentStyle } from '../../components/useScrollContentStyle';
 import { WrapRow } from '../../components/WrapRow';
 import { CATALOGUE_TEXT } from '../../lib/text/catalogue';
 import { SPACING } from '../../lib/theme';
@@ -32,7 +31,6 @@ export function CatalogueList({ qualifications }: Props) {
   const [category, setCategory] = useState<Category | null>(null);
   const [sortOrder, setSortOrder] = useState<SortOrder>('easiestFirst');
   const inputRef = useRef<TextInput>(null);
-  const contentStyle = useScrollContentStyle();
 
   const searchCatalogue = useMemo(() => createCatalogueSearch(qualifications), [qualifications]);
   const matches = useMemo(
@@ -54,16 +52,13 @@ export function CatalogueList({ qualifications }: Props) {
   }
 
   return (
-    <FlatList
+    <CardList
       data={isFirstPass ? matches.slice(0, FIRST_SCREEN_CARD_COUNT) : matches}
       renderItem={renderCard}
       initialNumToRender={FIRST_SCREEN_CARD_COUNT}
       maxToRenderPerBatch={FIRST_SCREEN_CARD_COUNT}
-      windowSize={5}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={contentStyle}
-      ItemSeparatorComponent={ListSeparator}
       ListHeaderComponent={
         <View style={styles.filters}>
           <SearchField

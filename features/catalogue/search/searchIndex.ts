@@ -27,7 +27,7 @@ const GENERIC_SUFFIX = /の?(検定|試験|資格|けんてい|しけん|しか�
 const SEGMENT = /準?\d+[級種]?|[a-z]+|[ぁ-ゖ]+|[^準\da-zぁ-ゖ]+|準/g;
 
 /** Ordered from strict to tolerant. The first strategy with a match decides a term's result. */
-const MATCH_STRATEGIES = [matchLiterally, matchAsRomaji, matchPhonetically, matchBySegments];
+const MATCH_STRATEGIES = [matchLiteralText, matchAsRomaji, matchPhoneticKey, matchBySegments];
 
 export function buildSearchIndex(qualifications: readonly Qualification[]): SearchIndex {
   return qualifications.map((qualification) => {
@@ -72,7 +72,7 @@ function matchAllTerms(index: SearchIndex, terms: string[]): SearchIndex {
 function matchTerm(index: SearchIndex, term: string): SearchIndex {
   const normalizedTerm = normalizeText(term);
   if (UPPERCASE_ABBREVIATION.test(term)) {
-    return matchLiterally(index, normalizedTerm);
+    return matchLiteralText(index, normalizedTerm);
   }
   for (const matchStrategy of MATCH_STRATEGIES) {
     const matches = matchStrategy(index, normalizedTerm);
@@ -84,7 +84,7 @@ function matchTerm(index: SearchIndex, term: string): SearchIndex {
 }
 
 /** A short Latin term must start a word: "it" matches ITパスポート, but not "Practitioner". */
-function matchLiterally(index: SearchIndex, term: string): SearchIndex {
+function matchLiteralText(index: SearchIndex, term: string): SearchIndex {
   return SHORT_LATIN_TERM.test(term)
     ? index.filter(({ latinWords }) => latinWords.some((word) => word.startsWith(term)))
     : index.filter(({ text }) => text.includes(term));
@@ -95,7 +95,7 @@ function matchAsRomaji(index: SearchIndex, term: string): SearchIndex {
   return index.filter(({ text }) => candidates.some((candidate) => text.includes(candidate)));
 }
 
-function matchPhonetically(index: SearchIndex, term: string): SearchIndex {
+function matchPhoneticKey(index: SearchIndex, term: string): SearchIndex {
   const keys = listKanaCandidates(term)
     .map(toPhoneticKey)
     .filter((key) => key.length >= MIN_PHONETIC_KEY_LENGTH);
