@@ -4,6 +4,7 @@ import {
   findClippedTexts,
   findHorizontalOverflow,
   findSmallTargets,
+  findTextsUnderInsets,
   scaleTexts,
 } from '../support/layoutChecks';
 
@@ -45,6 +46,20 @@ test.describe('at 390×844 with 200% text', () => {
       await page.evaluate(scaleTexts, 2);
 
       await expectContentToFit(page);
+    });
+  }
+});
+
+test.describe('at 390×844 with a status bar and a home bar', () => {
+  const insets = { top: 47, bottom: 34 };
+
+  for (const scene of SCENES) {
+    test(`${scene.name} keeps its text inside the safe area`, async ({ page, showScene }) => {
+      const client = await page.context().newCDPSession(page);
+      await client.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await showScene(scene);
+
+      expect(await page.evaluate(findTextsUnderInsets, insets)).toEqual([]);
     });
   }
 });

@@ -93,3 +93,25 @@ export function countRenderedLines(textElement: Element) {
   range.selectNodeContents(textElement);
   return new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size;
 }
+
+/** Returns each text that lies under the top inset, or stays under the bottom one after scrolling. */
+export function findTextsUnderInsets({ top, bottom }: { top: number; bottom: number }) {
+  function measureRemainingScroll(textElement) {
+    let distance = 0;
+    for (let container = textElement; container; container = container.parentElement) {
+      if (/auto|scroll/.test(getComputedStyle(container).overflowY)) {
+        distance += container.scrollHeight - container.clientHeight;
+      }
+    }
+    return distance;
+  }
+
+  for (const element of document.querySelectorAll('body *')) element.scrollTop = 0;
+  return [...document.querySelectorAll('[dir=auto]')]
+    .filter((element) => element.checkVisibility())
+    .filter((element) => {
+      const box = element.getBoundingClientRect();
+      return box.top < top || box.bottom - measureRemainingScroll(element) > innerHeight - bottom;
+    })
+    .map(({ textContent }) => textContent);
+}
