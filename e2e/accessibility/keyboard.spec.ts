@@ -1,5 +1,5 @@
 import { shippedContent } from '../../dev/sampleRecords';
-import { getAnsweredOptionIds, selectQuestions } from '../../features/diagnosis';
+import { getAnsweredOptionIds, selectOptions, selectQuestions } from '../../features/diagnosis';
 import { CATALOGUE_TEXT } from '../../lib/text/catalogue';
 import { COMMON_TEXT } from '../../lib/text/common';
 import { HISTORY_TEXT } from '../../lib/text/history';
@@ -30,7 +30,7 @@ test('a whole quiz works by keyboard', async ({ page }) => {
   await activateWithKeyboard(getButton(page, new RegExp(COMMON_TEXT.modeNames.quick)));
   for (const question of selectQuestions(shippedContent.questions, 'quick')) {
     const optionIds = getAnsweredOptionIds(question, quickRecord.session.answers);
-    const options = question.options.filter(({ id }) => optionIds.includes(id));
+    const options = selectOptions(question, optionIds);
     if (question.kind === 'binary') {
       await activateWithKeyboard(getButton(page, options[0].label));
     } else {

@@ -7,6 +7,7 @@ export {
   MAX_TAG_COUNT,
   QUESTION_COUNTS,
   QUIZ_MODES,
+  selectOptions,
   selectQuestions,
   upsertAnswer,
 } from './questions';

@@ -6,6 +6,7 @@ import {
   type Answer,
   getAnsweredOptionIds,
   type QuizMode,
+  selectOptions,
   selectQuestions,
 } from '../../features/diagnosis';
 import { COMMON_TEXT } from '../../lib/text/common';
@@ -46,7 +47,7 @@ export async function answerQuestions(page: Page, mode: QuizMode, answers: reado
   for (const question of selectQuestions(shippedContent.questions, mode)) {
     const optionIds = getAnsweredOptionIds(question, answers);
     if (optionIds.length === 0) continue;
-    for (const { label } of question.options.filter(({ id }) => optionIds.includes(id))) {
+    for (const { label } of selectOptions(question, optionIds)) {
       await (question.kind === 'tags' ? getTag(page, label) : getButton(page, label)).click();
     }
     if (question.kind === 'tags') await getButton(page, QUIZ_TEXT.next).click();

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressElement } from './userActions';
 import { shippedContent } from '../../dev/sampleRecords';
+import { selectOptions } from '../../features/diagnosis';
+import { pressButton, pressElement } from './userActions';
 
 export function getTag(name) {
   return screen.getByRole('checkbox', { name });
@@ -14,9 +15,9 @@ export async function pressTags(options) {
 /** Gives each of `answers` in turn, starting at the question on screen. */
 export async function submitAnswers(answers) {
   for (const { questionId, optionIds } of answers) {
-    const { kind, options } = shippedContent.questions.find(({ id }) => id === questionId);
-    const selectedOptions = options.filter(({ id }) => optionIds.includes(id));
-    if (kind === 'binary') {
+    const question = shippedContent.questions.find(({ id }) => id === questionId);
+    const selectedOptions = selectOptions(question, optionIds);
+    if (question.kind === 'binary') {
       await pressButton(selectedOptions[0].label);
     } else {
       await pressTags(selectedOptions);

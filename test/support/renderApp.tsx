@@ -1,10 +1,10 @@
 import { jest } from '@jest/globals';
 import { render } from '@testing-library/react-native';
 
-import { createMemoryRepository } from './memoryRepository';
-import { waitForPressLock } from './userActions';
 import { App } from '../../App';
 import { readBundledContent } from '../../features/content';
+import { createMemoryRepository } from './memoryRepository';
+import { waitForPressLock } from './userActions';
 
 /** Local time, so that its formatted form is the same in every time zone. */
 const CURRENT_TIME = new Date(2027, 1, 3, 9, 5);
