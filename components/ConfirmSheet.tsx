@@ -13,11 +13,14 @@ import { Heading } from './Heading';
 import { PressLockOverlay } from './PressLock';
 import { Touchable } from './Touchable';
 
-interface Props {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+}
+
+interface Props extends Confirmation {
   onConfirm(): void;
   onCancel(): void;
 }

@@ -7,6 +7,7 @@ interface Props {
 
 /** Renders `children` in a second, interruptible pass, so that they do not delay the first paint. */
 export function Deferred({ placeholder, children }: Props) {
+  // Returns its initialValue (true) on mount, then false in a background render.
   const isFirstPass = useDeferredValue(false, true);
   return isFirstPass ? placeholder : children;
 }

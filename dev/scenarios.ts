@@ -1,6 +1,6 @@
 import { readBundledContent } from '../features/content';
 import { createRepository, type Result } from '../features/records';
-import { buildResultKey, SCHEMA_VERSION_KEY } from '../features/records/storageKeys';
+import { buildResultKey, SCHEMA_VERSION_KEY, SESSIONS_KEY } from '../features/records/storageKeys';
 import type { Services } from '../shell/services';
 import { createFaultyStorage } from './faultyStorage';
 import { createMemoryStorage } from './memoryStorage';
@@ -42,6 +42,12 @@ export const SCENARIOS = {
   'Damaged result': async () => {
     const storage = await createSampleStorage();
     await storage.setItem(buildResultKey(buildRecord().result), '{"result":');
+    return { repository: createRepository(storage) };
+  },
+
+  'Damaged session': async () => {
+    const storage = await createSampleStorage();
+    await storage.setItem(SESSIONS_KEY, '{"inProgress":');
     return { repository: createRepository(storage) };
   },
 

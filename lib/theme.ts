@@ -55,7 +55,7 @@ export const TILE_COLORS = {
 export const CORAL_GRADIENT = ['#FF8462', '#FFA463'] as const;
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
-export const RADII = { sm: 10, md: 16, lg: 22, hero: 36, pill: 999 } as const;
+export const RADII = { md: 16, lg: 22, hero: 36, pill: 999 } as const;
 export const SHADOW = '0 4px 12px rgba(58, 42, 26, 0.07)';
 export const PRESSED_STYLE = { opacity: 0.8, transform: [{ scale: 0.98 }] };
 

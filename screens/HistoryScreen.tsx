@@ -2,12 +2,13 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 import { Button } from '../components/Button';
+import { ConfirmButton } from '../components/ConfirmButton';
 import { LoadingView } from '../components/LoadingView';
 import { Screen } from '../components/Screen';
 import { ScrollColumn } from '../components/ScrollColumn';
 import { TabHeader } from '../components/TabHeader';
 import { MessageView } from '../features/animals';
-import { ClearAllButton, HistoryList, useHistory } from '../features/history';
+import { HistoryList, useHistory } from '../features/history';
 import { StorageErrorView } from '../features/recovery';
 import { useStackNavigation } from '../lib/routes';
 import { COMMON_TEXT } from '../lib/text/common';
@@ -15,7 +16,7 @@ import { HISTORY_TEXT } from '../lib/text/history';
 import { RECOVERY_TEXT } from '../lib/text/recovery';
 
 export function HistoryScreen() {
-  const { results, failure, refreshResults } = useHistory();
+  const { results, failure, refreshResults, clearAll } = useHistory();
   const canClearAll = !failure && results !== null && results.length > 0;
 
   useFocusEffect(
@@ -26,7 +27,19 @@ export function HistoryScreen() {
 
   return (
     <Screen>
-      <TabHeader title={COMMON_TEXT.tabs.History} action={canClearAll && <ClearAllButton />} />
+      <TabHeader
+        title={COMMON_TEXT.tabs.History}
+        action={
+          canClearAll && (
+            <ConfirmButton
+              label={HISTORY_TEXT.clearAll}
+              variant="text"
+              confirmation={HISTORY_TEXT.clearAllConfirmation}
+              onConfirm={clearAll}
+            />
+          )
+        }
+      />
       <HistoryBody />
     </Screen>
   );

@@ -5,6 +5,7 @@ import { StackHeader } from '../components/StackHeader';
 import { MessageView } from '../features/animals';
 import { QualificationDetail } from '../features/catalogue';
 import { findQualification, useContent } from '../features/content';
+import { ContentErrorView } from '../features/recovery';
 import type { StackScreenProps } from '../lib/routes';
 import { QUALIFICATION_TEXT } from '../lib/text/qualification';
 
@@ -16,9 +17,11 @@ export function QualificationScreen({ navigation, route }: StackScreenProps<'Qua
     <Screen>
       <StackHeader />
       <ScrollColumn focusable>
-        {content && qualification ? (
+        {!content && <ContentErrorView />}
+        {content && qualification && (
           <QualificationDetail content={content} qualification={qualification} />
-        ) : (
+        )}
+        {content && !qualification && (
           <MessageView typeId="cat" {...QUALIFICATION_TEXT.notFound} autoFocus>
             <Button
               label={QUALIFICATION_TEXT.openCatalogue}

@@ -32,7 +32,8 @@ export function QuestionScreen({ navigation }: StackScreenProps<'Question'>) {
     if (savedResultId !== null) {
       navigation.replace('Result', { resultId: savedResultId });
       showToast(RESULT_TEXT.saved);
-      return clearQuiz;
+      // Cleared on unmount, so that the last question stays visible until Result replaces it.
+      return () => clearQuiz();
     }
     // The browser's Forward button can reopen this screen after its session was cleared.
     if (!hasSession) navigation.popToTop();

@@ -1,9 +1,12 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useCallback, useEffect } from 'react';
 
+import { ConfirmButton } from '../components/ConfirmButton';
 import { LoadingView } from '../components/LoadingView';
 import { Screen } from '../components/Screen';
+import { useShowToast } from '../components/Toast';
 import { ResetProvider, StorageErrorView, useStorageRead } from '../features/recovery';
+import { RECOVERY_TEXT } from '../lib/text/recovery';
 import { RootNavigator } from './RootNavigator';
 import type { Services } from './services';
 import { StoreProviders } from './StoreProviders';
@@ -16,6 +19,7 @@ interface Props {
 /** Loads the fonts and the unfinished session in parallel, then mounts the navigator. */
 export function Startup({ services }: Props) {
   const { repository, sharing } = services;
+  const showToast = useShowToast();
   const areFontsReady = useBundledFonts();
   const readSession = useCallback(() => repository.getInProgress(), [repository]);
   const [readState, reload] = useStorageRead(readSession);
@@ -30,6 +34,12 @@ export function Startup({ services }: Props) {
     sharing.deleteTemporaryFile();
   }
 
+  function discardSessions() {
+    repository
+      .discardSessions()
+      .then(reload, () => showToast(RECOVERY_TEXT.storageErrors.delete.title));
+  }
+
   if (!areFontsReady) return null;
   return (
     <ResetProvider value={resetLocalData}>
@@ -40,7 +50,16 @@ export function Startup({ services }: Props) {
       )}
       {readState.status === 'failed' && (
         <Screen>
-          <StorageErrorView error={readState.error} onRetry={reload} />
+          <StorageErrorView error={readState.error} onRetry={reload}>
+            {readState.error.kind === 'damaged' && (
+              <ConfirmButton
+                label={RECOVERY_TEXT.discardSessions}
+                variant="secondary"
+                confirmation={RECOVERY_TEXT.discardSessionsConfirmation}
+                onConfirm={discardSessions}
+              />
+            )}
+          </StorageErrorView>
         </Screen>
       )}
       {readState.status === 'loaded' && (

@@ -1,4 +1,3 @@
-export { ClearAllButton } from './ClearAllButton';
 export { HistoryStoreProvider, useHistory } from './historyContext';
 export { HistoryList } from './HistoryList';
 export { createHistoryStore } from './historyStore';

@@ -1,4 +1,5 @@
-export type StorageErrorKind = 'read' | 'write' | 'damaged' | 'unknownVersion' | 'migration';
+export type StorageErrorKind =
+  'read' | 'write' | 'delete' | 'damaged' | 'unknownVersion' | 'migration';
 
 export class StorageError extends Error {
   readonly kind: StorageErrorKind;

@@ -38,6 +38,7 @@ export function createRepository(
     saveResult: (result, session) =>
       enqueueVersioned('write', () => records.saveResult(result, session)),
     deleteResult: (resultId) => enqueueVersioned('delete', () => records.deleteResult(resultId)),
+    discardSessions: () => enqueueVersioned('delete', () => records.discardSessions()),
     clearAll: () => enqueue(() => records.clearAll()),
   };
 }

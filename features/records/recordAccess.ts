@@ -130,6 +130,8 @@ export function createRecordAccess(client: StorageClient): Repository {
       await client.removeKeys([resultKey]);
     },
 
+    discardSessions: () => client.removeKeys([SESSIONS_KEY]),
+
     async clearAll() {
       // Sessions first, as in deleteResult. The version goes last, so no record outlives it.
       await client.removeKeys([SESSIONS_KEY]);

@@ -21,6 +21,8 @@ export interface Repository {
   listResults(options?: ListResultsOptions): Promise<Result[]>;
   /** Deletes the result and its session. Does nothing for an unknown `resultId`. */
   deleteResult(resultId: string): Promise<void>;
+  /** Removes the unfinished sessions without parsing them. Results stay. */
+  discardSessions(): Promise<void>;
   /** Removes every key of the app without parsing it, so it also resets damaged storage. */
   clearAll(): Promise<void>;
 }

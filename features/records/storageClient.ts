@@ -51,10 +51,10 @@ export function createStorageClient(storage: KeyValueStorage) {
     },
 
     writeJson: (key: string, value: unknown) =>
-      runWrite(`setItem("${key}")`, () => writeValue(key, JSON.stringify(value))),
+      runWrite('write', `setItem("${key}")`, () => writeValue(key, JSON.stringify(value))),
 
     removeKeys: (keys: string[]) =>
-      runWrite(`multiRemove of ${keys.length} keys`, () => storage.multiRemove(keys)),
+      runWrite('delete', `multiRemove of ${keys.length} keys`, () => storage.multiRemove(keys)),
   };
 }
 
@@ -79,10 +79,14 @@ async function runRead<Value>(callName: string, read: () => Promise<Value>): Pro
   }
 }
 
-async function runWrite(callName: string, write: () => Promise<void>): Promise<void> {
+async function runWrite(
+  kind: 'write' | 'delete',
+  callName: string,
+  write: () => Promise<void>,
+): Promise<void> {
   try {
     await write().catch(() => write());
   } catch (error) {
-    throw new StorageError('write', `${callName} failed twice`, error);
+    throw new StorageError(kind, `${callName} failed twice`, error);
   }
 }

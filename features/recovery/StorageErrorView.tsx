@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmButton } from '../../components/ConfirmButton';
 import { ScrollColumn } from '../../components/ScrollColumn';
 import { useShowToast } from '../../components/Toast';
 import { RECOVERY_TEXT } from '../../lib/text/recovery';
@@ -11,7 +11,7 @@ import { useResetLocalData } from './resetContext';
 
 interface Props {
   error: StorageError;
-  /** A further way out that loses nothing, shown between retry and reset. */
+  /** A further way out that keeps the readable results, shown between retry and reset. */
   children?: ReactNode;
   onRetry(): void;
 }
@@ -19,33 +19,19 @@ interface Props {
 export function StorageErrorView({ error, children, onRetry }: Props) {
   const resetLocalData = useResetLocalData();
   const showToast = useShowToast();
-  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
-
-  function confirmReset() {
-    setIsConfirmingReset(false);
-    resetLocalData().catch(() => showToast(RECOVERY_TEXT.resetFailed));
-  }
 
   return (
-    <>
-      <ScrollColumn>
-        <MessageView typeId="elephant" {...RECOVERY_TEXT.storageErrors[error.kind]} autoFocus>
-          <Button label={RECOVERY_TEXT.retry} onPress={onRetry} />
-          {children}
-          <Button
-            label={RECOVERY_TEXT.reset}
-            variant="text"
-            onPress={() => setIsConfirmingReset(true)}
-          />
-        </MessageView>
-      </ScrollColumn>
-      {isConfirmingReset && (
-        <ConfirmSheet
-          {...RECOVERY_TEXT.resetConfirmation}
-          onConfirm={confirmReset}
-          onCancel={() => setIsConfirmingReset(false)}
+    <ScrollColumn>
+      <MessageView typeId="elephant" {...RECOVERY_TEXT.storageErrors[error.kind]} autoFocus>
+        <Button label={RECOVERY_TEXT.retry} onPress={onRetry} />
+        {children}
+        <ConfirmButton
+          label={RECOVERY_TEXT.reset}
+          variant="text"
+          confirmation={RECOVERY_TEXT.resetConfirmation}
+          onConfirm={() => resetLocalData().catch(() => showToast(RECOVERY_TEXT.resetFailed))}
         />
-      )}
-    </>
+      </MessageView>
+    </ScrollColumn>
   );
 }

@@ -41,9 +41,8 @@ export function SuggestionCard({ result, slot }: Props) {
       </WrapRow>
       <PhraseText phrases={namePhrases} size="lg" isBold />
       <AppText size="sm">{reason}</AppText>
-      {qualification ? (
-        <FactsLine qualification={qualification} />
-      ) : (
+      {qualification && <FactsLine qualification={qualification} />}
+      {content && !qualification && (
         <AppText size="xs" color="muted">
           {RESULT_TEXT.unlistedQualification}
         </AppText>

@@ -24,7 +24,7 @@ export const QUALIFICATION_TEXT = {
   kind: '種類',
   nonNational: '民間・公的団体の資格や検定',
   formatCostNote: (feeYear: number | null) =>
-    `費用は目安です（${feeYear === null ? '料金の時点は未確認' : `${feeYear}年時点`}）。申し込む前に、最新の情報を主催団体でご確認ください。`,
+    `費用は目安です（${feeYear === null ? '何年の料金かは未確認' : `${feeYear}年時点`}）。申し込む前に、最新の情報を主催団体でご確認ください。`,
   methodNote:
     '費用の下限は必ずかかる受験料や講座代、上限は一般的な教材や講座を加えた額です。難易度と学習期間は、週10時間ほど学ぶ場合の見積もりです。',
   notFound: {

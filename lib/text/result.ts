@@ -29,7 +29,7 @@ export const RESULT_TEXT = {
   formatRank: (rank: number, animal: string) => `${rank}位 ${animal}`,
   formatPoints: (points: number) => `${points}点`,
   alternativesTitle: 'ほかにも合いそうな資格',
-  alternativesHint: 'どれも、未経験からはじめられます。',
+  alternativesHint: 'どれも、実務経験なしで挑戦できます。',
   formatShowAll: (count: number) => `${count}件すべて見る`,
   showFewer: '一覧をたたむ',
   retake: 'もう一度',

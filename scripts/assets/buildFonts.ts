@@ -20,7 +20,7 @@ function createCharacterRange(firstCodePoint: number, lastCodePoint: number): st
   return String.fromCodePoint(...Array.from({ length }, (_, index) => firstCodePoint + index));
 }
 
-// Included in full because the search field displays whatever the user types.
+// Included in full for the licence texts, and for text that stored results keep from older content.
 const PRINTABLE_ASCII = createCharacterRange(0x20, 0x7e);
 const KANA = createCharacterRange(0x3041, 0x30ff);
 

@@ -175,6 +175,11 @@ export const SCENES: Scene[] = [
     expectedText: storageErrors.damaged.title,
   },
   {
+    name: 'error-damaged-session',
+    scenario: 'Damaged session',
+    expectedText: RECOVERY_TEXT.discardSessions,
+  },
+  {
     name: 'error-version',
     scenario: 'Unknown schema version',
     expectedText: storageErrors.unknownVersion.title,

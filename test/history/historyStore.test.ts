@@ -115,7 +115,7 @@ describe('deleteResult', () => {
     await actions.deleteResult(results[0].id);
 
     expect(store.getState().results).toEqual(firstPage);
-    expect(store.getState().failure.error.kind).toBe('write');
+    expect(store.getState().failure.error.kind).toBe('delete');
     expect(onResultDeleted).not.toHaveBeenCalled();
   });
 
@@ -142,7 +142,7 @@ describe('clearAll', () => {
 
     await actions.clearAll();
 
-    expect(store.getState().failure.error.kind).toBe('write');
+    expect(store.getState().failure.error.kind).toBe('delete');
     expect(onAllCleared).not.toHaveBeenCalled();
   });
 });

@@ -138,6 +138,13 @@ describe.each([
       expect(await repository.listResults()).toHaveLength(3);
     });
 
+    test('discardSessions removes the unfinished session and keeps every result', async () => {
+      await repository.discardSessions();
+
+      expect(await repository.getInProgress()).toBeNull();
+      expect(await repository.listResults()).toHaveLength(3);
+    });
+
     test('clearAll removes every result and session', async () => {
       await repository.clearAll();
 

@@ -63,9 +63,9 @@ describe('a failed read', () => {
 });
 
 describe.each([
-  ['setItem', (repository) => repository.saveResult(unsaved.result, unsaved.session), 4],
-  ['multiRemove', (repository) => repository.deleteResult(middle.result.id), 2],
-])('a refused %s', (method, runOperation, expectedResultCount) => {
+  ['setItem', (repository) => repository.saveResult(unsaved.result, unsaved.session), 4, 'write'],
+  ['multiRemove', (repository) => repository.deleteResult(middle.result.id), 2, 'delete'],
+])('a refused %s', (method, runOperation, expectedResultCount, expectedKind) => {
   test('succeeds on the automatic retry', async () => {
     const { storage, repository } = await openRepository();
     storage.injectFault({ methods: [method], failureCount: 1 });
@@ -79,7 +79,7 @@ describe.each([
     const { entries, disk, storage, repository } = await openRepository();
     storage.injectFault({ methods: [method] });
 
-    await expect(runOperation(repository)).rejects.toMatchObject({ kind: 'write' });
+    await expect(runOperation(repository)).rejects.toMatchObject({ kind: expectedKind });
     expect(storage.calls.filter((name) => name === method)).toHaveLength(2);
     expect(disk.dumpEntries()).toEqual(entries);
   });

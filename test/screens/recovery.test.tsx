@@ -13,7 +13,7 @@ import { getFocusedLabel, isAnnounced } from '../support/screenReader';
 import { advanceTime, getButton, openTab, pressButton, pressElement } from '../support/userActions';
 
 const RETRY_LABEL = 'もう一度ためす';
-const RESET_LABEL = '端末のデータを初期化';
+const RESET_LABEL = 'アプリのデータを初期化';
 const READ_ERROR_TITLE = /保存したデータを\s読み込めませんでした/;
 const WRITE_ERROR_TITLE = '保存できませんでした';
 const DAMAGED_ERROR_TITLE = /読めない部分があります/;
@@ -61,6 +61,16 @@ describe('at launch', () => {
     await pressButton(RETRY_LABEL);
 
     expect(getButton('続きから再開')).toHaveTextContent(/4 \/ 8/);
+  });
+
+  test('discarding a damaged session keeps every result', async () => {
+    const { repository } = await renderApp(await SCENARIOS['Damaged session']());
+
+    await pressButton('途中の診断だけ削除');
+    await pressButton('削除する');
+
+    expect(getButton('かんたん診断')).toBeEnabled();
+    expect(await repository.listResults()).toHaveLength(5);
   });
 
   test('a slow read shows and announces the loading state', async () => {
@@ -213,13 +223,23 @@ describe('in History', () => {
     expect(screen.getByText(description)).toBeOnTheScreen();
   });
 
-  test('a retry after a refused delete completes it', async () => {
+  async function requestRefusedDelete() {
     const storage = await createStorage();
     await renderWithStorage(storage);
     await openTab('履歴');
     storage.injectFault({ methods: ['multiRemove'], failureCount: 2 });
     await pressButton(ROW_DELETE_LABEL);
     await pressButton('削除する');
+  }
+
+  test('a refused delete is reported as a failed delete', async () => {
+    await requestRefusedDelete();
+
+    expect(screen.getByRole('heading', { name: '削除できませんでした' })).toBeOnTheScreen();
+  });
+
+  test('a retry after a refused delete completes it', async () => {
+    await requestRefusedDelete();
 
     await pressButton(RETRY_LABEL);
 
@@ -265,6 +285,15 @@ describe('with broken content', () => {
     await pressElement(screen.getAllByRole('button', { name: 'じっくり' })[0]);
 
     expect(getButton('もう一度')).toBeDisabled();
+  });
+
+  test('the suggestions of a stored result are not reported as removed', async () => {
+    await openTab('履歴');
+
+    await pressElement(screen.getAllByRole('button', { name: 'じっくり' })[0]);
+
+    expect(screen.getByText('イチオシ')).toBeOnTheScreen();
+    expect(screen.queryByText(/図鑑に載っていません/)).toBeNull();
   });
 });
 

@@ -41,6 +41,10 @@ export function createMemoryRepository(initialRecords: InitialRecords = {}): Rep
       resultsById.delete(resultId);
     },
 
+    async discardSessions() {
+      inProgress = null;
+    },
+
     async clearAll() {
       resultsById.clear();
       inProgress = null;
