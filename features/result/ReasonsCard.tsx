@@ -3,6 +3,7 @@ import { Icon } from '../../components/Icon';
 import { MediaRow } from '../../components/MediaRow';
 import { PhraseText } from '../../components/PhraseText';
 import { SectionCard } from '../../components/SectionCard';
+import { useLayout } from '../../lib/layout';
 import { RESULT_TEXT } from '../../lib/text/result';
 import type { Reason } from '../diagnosis';
 
@@ -11,6 +12,7 @@ interface Props {
 }
 
 export function ReasonsCard({ reasons }: Props) {
+  const { isNarrow } = useLayout();
   return (
     <SectionCard title={RESULT_TEXT.reasonsTitle}>
       {reasons.map(({ questionText, optionLabels }) => (
@@ -21,7 +23,11 @@ export function ReasonsCard({ reasons }: Props) {
           <AppText size="xs" color="muted">
             {questionText}
           </AppText>
-          <PhraseText phrases={optionLabels.map(RESULT_TEXT.quoteAnswer)} isBold />
+          <PhraseText
+            phrases={optionLabels.map(RESULT_TEXT.quoteAnswer)}
+            size={isNarrow ? 'sm' : 'md'}
+            isBold
+          />
         </MediaRow>
       ))}
     </SectionCard>

@@ -5,6 +5,7 @@ import { Badge } from '../../components/Badge';
 import { LinkCard } from '../../components/LinkCard';
 import { PhraseText } from '../../components/PhraseText';
 import { WrapRow } from '../../components/WrapRow';
+import { useLayout } from '../../lib/layout';
 import { useStackNavigation } from '../../lib/routes';
 import { RESULT_TEXT } from '../../lib/text/result';
 import { COLORS } from '../../lib/theme';
@@ -24,6 +25,7 @@ interface Props {
 export function SuggestionCard({ result, slot }: Props) {
   const navigation = useStackNavigation();
   const content = useContent();
+  const { isNarrow } = useLayout();
   const qualificationId = result[`${slot}QualId`];
   const qualification = content && findQualification(content, qualificationId);
   const { name, reason } = result.snapshot.suggestions[slot];
@@ -40,7 +42,7 @@ export function SuggestionCard({ result, slot }: Props) {
         {qualification && <ConditionBadges qualification={qualification} />}
       </WrapRow>
       <PhraseText phrases={namePhrases} size="lg" isBold />
-      <AppText size="sm">{reason}</AppText>
+      <AppText size={isNarrow ? 'xs' : 'sm'}>{reason}</AppText>
       {qualification && <FactsLine qualification={qualification} />}
       {content && !qualification && (
         <AppText size="xs" color="muted">

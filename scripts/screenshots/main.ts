@@ -9,6 +9,8 @@ import { QUESTION_SCENES, SCENES, TYPE_SCENES } from './scenes';
 
 const ANIMATION_TIMEOUT_MS = 500;
 const MAX_FULL_HEIGHT = 4000;
+/** A screen uses larger pictures once its window is tall. */
+const RELAYOUT_MARGIN = 48;
 const CONCURRENCY = 4;
 
 /** Returns the height that the visible scroll views hide. */
@@ -51,7 +53,7 @@ async function captureScreenshots(namePattern: RegExp) {
 
     const overflowHeight = await measureOverflowHeight(page);
     if (overflowHeight > 0) {
-      const height = Math.min(viewport.height + overflowHeight, MAX_FULL_HEIGHT);
+      const height = Math.min(viewport.height + overflowHeight + RELAYOUT_MARGIN, MAX_FULL_HEIGHT);
       await page.setViewportSize({ width: viewport.width, height });
       await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
       await page.screenshot({ path: `screenshots/${name}.full.png` });
