@@ -2,8 +2,8 @@ import { expect, test } from '@jest/globals';
 import * as fc from 'fast-check';
 import { toKana, toKatakana, toRomaji } from 'wanakana';
 
+import { shippedContent } from '../../dev/sampleRecords';
 import { createCatalogueSearch } from '../../features/catalogue/search';
-import { parseContent, readBundledContent } from '../../features/content';
 
 const FULL_WIDTH_OFFSET = 'Ａ'.charCodeAt(0) - 'A'.charCodeAt(0);
 const HALF_WIDTH_KANA = 'ｦｧｨｩｪｫｬｭｮｯｰｱｲｳｴｵｶｷｸｹｺｻｼｽｾｿﾀﾁﾂﾃﾄﾅﾆﾇﾈﾉﾊﾋﾌﾍﾎﾏﾐﾑﾒﾓﾔﾕﾖﾗﾘﾙﾚﾛﾜﾝﾞﾟ';
@@ -13,7 +13,7 @@ const HALF_WIDTH_BY_FULL_WIDTH = new Map(
 /** IME keystrokes for the kana whose wanakana romanisation does not convert back. */
 const IME_KEYSTROKES = { ん: 'nn', てぃ: 'thi', でぃ: 'dhi', ふぉ: 'fo', うぇ: 'we' };
 
-const { qualifications } = parseContent(readBundledContent());
+const { qualifications } = shippedContent;
 const searchCatalogue = createCatalogueSearch(qualifications);
 const nameQueries = qualifications.flatMap(({ id, name, formalName, reading, aliases }) =>
   [name, formalName, reading, ...aliases].map((query) => ({ id, query })),

@@ -1,9 +1,9 @@
 import { describe, expect, test } from '@jest/globals';
 
+import { shippedContent } from '../../dev/sampleRecords';
 import { createCatalogueSearch } from '../../features/catalogue/search';
-import { parseContent, readBundledContent } from '../../features/content';
 
-const { qualifications } = parseContent(readBundledContent());
+const { qualifications } = shippedContent;
 const searchCatalogue = createCatalogueSearch(qualifications);
 
 function findIds(query) {

@@ -2,19 +2,14 @@ import { readFileSync } from 'node:fs';
 
 import { describe, expect, test } from '@jest/globals';
 
-import {
-  CATEGORIES,
-  findQualification,
-  parseContent,
-  readBundledContent,
-} from '../../features/content';
+import { shippedContent as content } from '../../dev/sampleRecords';
+import { CATEGORIES, findQualification } from '../../features/content';
 import { resolveProjectPath } from '../../scripts/assets/projectFiles';
 
 /** The highest study-hours midpoint of each difficulty, from 1 to 5. */
 const MAX_HOURS_BY_DIFFICULTY = [30, 100, 250, 600, Infinity];
 const STUDY_HOURS_PER_MONTH = 40;
 
-const content = parseContent(readBundledContent());
 const { qualifications } = content;
 const researchRecords = CATEGORIES.flatMap((category) => readCategoryFile('research', category));
 const entries = qualifications.map((qualification) => ({

@@ -1,12 +1,13 @@
 import { expect, test } from '@jest/globals';
 
-import { parseContent, readBundledContent, TYPE_IDS } from '../../features/content';
+import { shippedContent } from '../../dev/sampleRecords';
+import { TYPE_IDS } from '../../features/content';
 
 const AFFIX_LENGTH = 3;
 /** A template repeats one prefix or suffix across all 11 subtypes of a type. */
 const MAX_NAMES_PER_AFFIX = 5;
 
-const { subtypes, types } = parseContent(readBundledContent());
+const { subtypes, types } = shippedContent;
 const names = subtypes.map(({ name }) => name);
 
 test.each(TYPE_IDS)('%s has one default subtype and one subtype per other type', (typeId) => {

@@ -2,20 +2,18 @@ import { readFileSync } from 'node:fs';
 
 import { describe, expect, test } from '@jest/globals';
 
+import { shippedContent as content } from '../../dev/sampleRecords';
 import {
   findQualification,
   getSuggestionMap,
   isOpenToBeginners,
   listMatchingTypes,
   listSuggestedIds,
-  parseContent,
-  readBundledContent,
   TYPE_IDS,
 } from '../../features/content';
 import { listAlternatives, selectSuggestions } from '../../features/diagnosis/suggestions';
 import { resolveProjectPath } from '../../scripts/assets/projectFiles';
 
-const content = parseContent(readBundledContent());
 const firstIds = content.suggestions.flatMap(({ topIds, runnerUpIds, surpriseIds }) => [
   topIds[0],
   runnerUpIds[0],

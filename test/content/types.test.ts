@@ -1,8 +1,8 @@
 import { expect, test } from '@jest/globals';
 
-import { getAnimalType, parseContent, readBundledContent, TYPE_IDS } from '../../features/content';
+import { shippedContent as content } from '../../dev/sampleRecords';
+import { getAnimalType, TYPE_IDS } from '../../features/content';
 
-const content = parseContent(readBundledContent());
 const { types } = content;
 
 test('the tie-break order follows TYPE_IDS, from beaver to peacock', () => {
